@@ -1,0 +1,68 @@
+// Package account implements the operations on a user's account that span several features.
+package account
+
+import (
+	"context"
+	"errors"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"headland/internal/api"
+	"headland/internal/auth"
+	"headland/internal/event"
+	"headland/internal/farm"
+	"headland/internal/feature"
+	"headland/internal/location"
+	"headland/internal/postgres"
+	"headland/internal/user"
+)
+
+// Service implements the operations on the caller's account.
+type Service struct {
+	feature.Dependencies
+}
+
+// NewService returns the service.
+func NewService(dependencies feature.Dependencies) *Service {
+	return &Service{Dependencies: dependencies}
+}
+
+// GetMe returns the caller with their farm and membership, if any.
+func (s *Service) GetMe(ctx context.Context, caller feature.Caller) (api.Me, error) {
+	account, err := user.GetByID(ctx, s.Pool, caller.UserID)
+	if err != nil {
+		return api.Me{}, err
+	}
+	membership, err := farm.GetMembership(ctx, s.Pool, caller.UserID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return api.Me{User: account}, nil
+	}
+	if err != nil {
+		return api.Me{}, err
+	}
+	callerFarm, err := farm.GetByID(ctx, s.Pool, membership.FarmID)
+	return api.Me{User: account, Farm: &callerFarm, Membership: &membership}, err
+}
+
+// UpdateProfile changes the caller's name or colour.
+func (s *Service) UpdateProfile(ctx context.Context, caller feature.Caller, update api.ProfileUpdate) (api.User, error) {
+	return postgres.RunTransaction(ctx, s.Pool, func(tx pgx.Tx) (api.User, error) {
+		account, err := user.UpdateProfile(ctx, tx, caller.UserID, update)
+		if err != nil {
+			return api.User{}, err
+		}
+		audience := event.Audience{FarmID: caller.FarmID, UserIDs: []uuid.UUID{caller.UserID}}
+		return account, event.PublishCollectionChange(ctx, tx, audience, api.CollectionMe, api.CollectionMembers)
+	})
+}
+
+// SignOut ends the sharing that the caller's token turned on and revokes the token.
+func (s *Service) SignOut(ctx context.Context, caller feature.Caller) error {
+	return pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
+		if err := location.EndSharingOfToken(ctx, tx, caller); err != nil {
+			return err
+		}
+		return auth.RevokeToken(ctx, tx, caller.UserID, caller.TokenID)
+	})
+}

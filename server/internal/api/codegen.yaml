@@ -1,0 +1,13 @@
+package: api
+output: api.gen.go
+generate:
+  models: true
+  chi-server: true
+  strict-server: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  # Socket payloads are schemas that no operation references.
+  skip-prune: true
+  exclude-schemas: [ClientEvents, ServerEvents]

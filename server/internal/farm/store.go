@@ -1,0 +1,78 @@
+package farm
+
+import (
+	"context"
+	"time"
+
+	"github.com/google/uuid"
+
+	"headland/internal/api"
+	"headland/internal/apperror"
+	"headland/internal/postgres"
+	"headland/internal/user"
+)
+
+const farmColumns = `id, name, invite_code, owner_id, created_at`
+
+// GetByID returns the farm with the given id. It does not authorize.
+func GetByID(ctx context.Context, db postgres.Querier, id uuid.UUID) (api.Farm, error) {
+	farm, err := postgres.QueryRecord[api.Farm](ctx, db, `SELECT `+farmColumns+` FROM farms WHERE id = $1`, id)
+	return farm, postgres.ReplaceNoRows(err, apperror.NewNotFound("farm", id))
+}
+
+// GetMembership returns the user's membership, or pgx.ErrNoRows for a user without a farm.
+func GetMembership(ctx context.Context, db postgres.Querier, userID uuid.UUID) (api.Membership, error) {
+	return postgres.QueryRecord[api.Membership](ctx, db,
+		`SELECT farm_id, user_id, role, sharing_on, joined_at FROM memberships WHERE user_id = $1`, userID)
+}
+
+func getFarmByInviteCode(ctx context.Context, db postgres.Querier, inviteCode string) (api.Farm, error) {
+	farm, err := postgres.QueryRecord[api.Farm](ctx, db,
+		`SELECT `+farmColumns+` FROM farms WHERE invite_code = $1`, inviteCode)
+	return farm, postgres.ReplaceNoRows(err, apperror.NewNotFound("inviteCode", inviteCode))
+}
+
+func insertFarm(
+	ctx context.Context, db postgres.Querier, name, inviteCode string, ownerID uuid.UUID, now time.Time,
+) (api.Farm, error) {
+	return postgres.QueryRecord[api.Farm](ctx, db,
+		`INSERT INTO farms (name, invite_code, owner_id, created_at) VALUES ($1, $2, $3, $4) RETURNING `+farmColumns,
+		name, inviteCode, ownerID, now)
+}
+
+func insertMembership(
+	ctx context.Context, db postgres.Querier, farmID, userID uuid.UUID, role api.Role, now time.Time,
+) error {
+	_, err := db.Exec(ctx,
+		`INSERT INTO memberships (farm_id, user_id, role, joined_at) VALUES ($1, $2, $3, $4)`, farmID, userID, role, now)
+	return err
+}
+
+func deleteFriendship(ctx context.Context, db postgres.Querier, farmID, userID uuid.UUID) error {
+	_, err := db.Exec(ctx, `DELETE FROM friendships WHERE farm_id = $1 AND provider_user_id = $2`, farmID, userID)
+	return err
+}
+
+func assignLeastUsedColour(ctx context.Context, db postgres.Querier, farmID, userID uuid.UUID) error {
+	_, err := db.Exec(ctx, `
+		WITH teammates AS (
+			SELECT colour FROM memberships JOIN users ON users.id = user_id WHERE farm_id = $1 AND user_id <> $2
+		)
+		UPDATE users SET colour = (
+			SELECT palette.colour FROM unnest($3::text[]) WITH ORDINALITY AS palette (colour, position)
+			ORDER BY (SELECT count(*) FROM teammates WHERE teammates.colour = palette.colour), position
+			LIMIT 1
+		)
+		WHERE id = $2`,
+		farmID, userID, user.Colours)
+	return err
+}
+
+func listMembers(ctx context.Context, db postgres.Querier, farmID uuid.UUID) ([]api.Member, error) {
+	return postgres.QueryRecords[api.Member](ctx, db, `
+		SELECT user_id, display_name, colour, role, sharing_on, joined_at
+		FROM memberships JOIN users ON users.id = user_id
+		WHERE farm_id = $1
+		ORDER BY joined_at, user_id`,
+		farmID)
+}

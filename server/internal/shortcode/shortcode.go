@@ -1,0 +1,47 @@
+// Package shortcode generates and normalizes the codes that users read and type.
+package shortcode
+
+import (
+	"crypto/rand"
+	"math/big"
+	"strings"
+	"unicode"
+)
+
+const (
+	// The alphabet omits 0, O, 1, I and L, which are easily confused.
+	alphanumericAlphabet = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
+	alphanumericLength   = 8
+	numericAlphabet      = "0123456789"
+	numericLength        = 6
+)
+
+// GenerateAlphanumeric returns a random invite code or friend code.
+func GenerateAlphanumeric() string {
+	return generateCode(alphanumericAlphabet, alphanumericLength)
+}
+
+// GenerateNumeric returns a random sign-in code.
+func GenerateNumeric() string {
+	return generateCode(numericAlphabet, numericLength)
+}
+
+// NormalizeInput converts a typed code to upper case and removes spaces and hyphens.
+func NormalizeInput(input string) string {
+	return strings.Map(func(character rune) rune {
+		if unicode.IsSpace(character) || unicode.Is(unicode.Dash, character) {
+			return -1
+		}
+		return unicode.ToUpper(character)
+	}, input)
+}
+
+func generateCode(alphabet string, length int) string {
+	code := make([]byte, length)
+	for index := range code {
+		// rand.Reader never returns an error.
+		alphabetIndex, _ := rand.Int(rand.Reader, big.NewInt(int64(len(alphabet))))
+		code[index] = alphabet[alphabetIndex.Int64()]
+	}
+	return string(code)
+}

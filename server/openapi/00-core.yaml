@@ -1,0 +1,194 @@
+openapi: 3.0.3
+info:
+  title: Headland API
+  version: 1.0.0
+  description: |
+    The HTTP API and the socket payloads of the Headland server.
+
+    - The server trims every string, refuses NUL, ignores unknown properties and counts lengths in Unicode code points.
+    - The client generates the `id` of what it creates. Repeating a create returns the stored record.
+    - A list is `{"items": [...]}`. A list that grows with use takes `cursor` and returns `nextCursor`.
+    - Every JSON response to a GET has an `ETag`; a matching `If-None-Match` gets 304.
+    - Operations marked `x-limit-by-address` are limited per client IP address. Authenticated operations and socket
+      events are limited to 20 a second per user, with a burst of 300.
+
+    The socket is Socket.IO at `/socket.io/`: WebSocket transport, default namespace, `auth: {token}` in the handshake.
+    `ClientEvents` and `ServerEvents` map each event name to its payload.
+security:
+  - bearerToken: []
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      summary: Reports whether the database is reachable.
+      security: []
+      responses:
+        '200': { description: The database is reachable. }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/code/request:
+    post:
+      operationId: requestSignInCode
+      summary: Mails a six-digit code and cancels the previous one. Limited to 10 an hour per e-mail address.
+      security: []
+      x-limit-by-address: true
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SignInCodeRequest' } } }
+      responses:
+        '204': { description: The code was sent. }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/code/verify:
+    post:
+      operationId: verifySignInCode
+      summary: Exchanges a code for a token. The first sign-in creates the account. 401 `wrong_code`.
+      security: []
+      x-limit-by-address: true
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SignInCodeVerification' } } }
+      responses:
+        '200':
+          description: The new session.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/sharing:
+    put:
+      operationId: setSharing
+      summary: Turns location sharing on for the calling token, or off for the user, which deletes the stored fix.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SharingUpdate' } } }
+      responses:
+        '200':
+          description: The caller's membership.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Membership' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /locations:
+    post:
+      operationId: updateLocation
+      summary: Stores the caller's latest fix. 409 `sharing_off`; 403 without a farm.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/LocationUpdate' } } }
+      responses:
+        '204': { description: 'The fix was stored, or dropped as inaccurate or older than the stored one.' }
+        default: { $ref: '#/components/responses/Error' }
+  /farms/{farmId}/locations:
+    get:
+      operationId: listLocations
+      summary: Lists the latest fix of each member who is sharing.
+      parameters: [{ $ref: '#/components/parameters/FarmId' }]
+      responses:
+        '200':
+          description: The fixes.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LocationFixList' } } }
+        default: { $ref: '#/components/responses/Error' }
+components:
+  securitySchemes:
+    bearerToken: { type: http, scheme: bearer }
+  parameters:
+    Id: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    FarmId: { name: farmId, in: path, required: true, schema: { type: string, format: uuid } }
+    UserId: { name: userId, in: path, required: true, schema: { type: string, format: uuid } }
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema: { type: string, maxLength: 500 }
+  responses:
+    Error:
+      description: The request failed.
+      content: { application/json: { schema: { $ref: '#/components/schemas/ErrorBody' } } }
+  schemas:
+    ErrorBody:
+      type: object
+      required: [code, message]
+      properties:
+        code:
+          type: string
+          description: >-
+            400 `validation_failed`; 401 `unauthorized` or `wrong_code`; 403 `forbidden`; 404 `not_found`, also for a
+            record that the caller may not see; 409 with a code that the operation names; 413 `payload_too_large`;
+            429 `rate_limited` with `Retry-After`; 500 `internal`; 503 `unavailable`.
+        message: { type: string }
+        remainingAttempts: { type: integer, description: Present with `wrong_code`. }
+    Acknowledgement:
+      type: object
+      description: The reply to a socket event that requests one.
+      required: [ok]
+      properties:
+        ok: { type: boolean }
+        code: { type: string, description: 'As in ErrorBody; present when `ok` is false.' }
+        message: { type: string }
+        result: { description: The record that the event stored. }
+    CollectionChange:
+      type: object
+      required: [collection]
+      properties:
+        collection: { $ref: '#/components/schemas/Collection' }
+    Collection:
+      type: string
+      description: A list that the client fetches again.
+      enum: [me, members, locations, tasks, machines, trackSessions, placemarks, conversations, friendships, notifications, passkeys]
+    Latitude: { type: number, format: double, minimum: -90, maximum: 90 }
+    Longitude: { type: number, format: double, minimum: -180, maximum: 180 }
+    Colour: { type: string, pattern: '^#[0-9A-Fa-f]{6}$' }
+    Email: { type: string, minLength: 3, maxLength: 254, description: Compared without letter case. }
+    SignInCodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+    SignInCodeVerification:
+      type: object
+      required: [email, code]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        code: { type: string, minLength: 1, maxLength: 32, description: Six digits; spaces and hyphens are ignored. }
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string, description: Expires after 90 days without use. }
+        user: { $ref: '#/components/schemas/User' }
+    SharingUpdate:
+      type: object
+      required: [sharingOn]
+      properties:
+        sharingOn: { type: boolean }
+    LocationUpdate:
+      type: object
+      required: [lat, lng, accuracyM, recordedAt]
+      properties:
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        accuracyM: { type: number, format: double, minimum: 0, description: A fix above 50 is dropped. }
+        speedMps: { type: number, format: double, minimum: 0, nullable: true }
+        recordedAt: { type: string, format: date-time, description: Capped at the server's time. }
+    LocationFix:
+      type: object
+      required: [userId, farmId, lat, lng, accuracyM, speedMps, recordedAt]
+      properties:
+        userId: { type: string, format: uuid }
+        farmId: { type: string, format: uuid }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        accuracyM: { type: number, format: double }
+        speedMps: { type: number, format: double, nullable: true }
+        recordedAt: { type: string, format: date-time }
+    LocationFixList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/LocationFix' } }
+    LocationRemoval:
+      type: object
+      required: [userId]
+      properties:
+        userId: { type: string, format: uuid }
+x-client-events:
+        location:update: { $ref: '#/components/schemas/LocationUpdate' }
+x-server-events:
+        collection:changed: { $ref: '#/components/schemas/CollectionChange' }
+        location:changed: { $ref: '#/components/schemas/LocationFix' }
+        location:cleared: { $ref: '#/components/schemas/LocationRemoval' }
