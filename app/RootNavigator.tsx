@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { useStore } from 'zustand';
+
+import { useServices } from '@hooks/useServices';
+import { MeContext } from '@providers/MeContext';
+
+import NavigationRoot from './NavigationRoot';
+import OnboardingNavigator from './OnboardingNavigator';
+import { SIGN_IN_ROUTES } from './routes';
+import TabNavigator from './TabNavigator';
+
+export default function RootNavigator(): ReactElement {
+    const { credentials, profile } = useServices();
+    const isSignedIn = useStore(credentials.store, (state) => state.token !== null);
+    const me = useStore(profile.store, (state) => state.me);
+
+    if (!isSignedIn || !me) return <OnboardingNavigator routes={SIGN_IN_ROUTES} />;
+    return (
+        <MeContext value={me}>
+            <NavigationRoot key={me.farm?.id}>
+                <TabNavigator />
+            </NavigationRoot>
+        </MeContext>
+    );
+}

@@ -1,0 +1,3 @@
+import type { DemoFarm } from './demoPeople';
+
+export async function seedFriends(_demoFarm: DemoFarm): Promise<void> {}

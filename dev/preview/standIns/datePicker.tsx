@@ -1,0 +1,5 @@
+import type { DatePicker } from '@platform/datePicker';
+
+export function createPreviewDatePicker(): DatePicker {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { LocationSource } from '@platform/location';
+
+export function createPreviewLocationSource(): LocationSource {
+    return {};
+}

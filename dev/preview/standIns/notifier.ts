@@ -1,0 +1,5 @@
+import type { Notifier } from '@platform/notifier';
+
+export function createPreviewNotifier(): Notifier {
+    return {};
+}

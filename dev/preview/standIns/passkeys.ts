@@ -1,0 +1,5 @@
+import type { PasskeyClient } from '@platform/passkeys';
+
+export function createPreviewPasskeyClient(): PasskeyClient {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { PhotoSource } from '@platform/photos';
+
+export function createPreviewPhotoSource(): PhotoSource {
+    return {};
+}

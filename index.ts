@@ -1,0 +1,4 @@
+import { registerApp } from '@app/registerApp';
+import { createNativePlatform } from '@platform/native/createNativePlatform';
+
+registerApp(createNativePlatform());

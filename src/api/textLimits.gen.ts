@@ -1,0 +1,7 @@
+// Generated from server/openapi.yaml by `npm run generate`. Do not edit.
+export const TEXT_LIMITS = {
+    Email: { minLength: 3, maxLength: 254 },
+    DisplayName: { minLength: 1, maxLength: 60 },
+    FarmName: { minLength: 2, maxLength: 60 },
+    TypedCode: { minLength: 1, maxLength: 32 },
+} as const;

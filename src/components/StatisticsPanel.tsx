@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '@hooks/useColors';
+import { RADII, SPACING } from '@util/theme';
+
+import AppText from './AppText';
+
+export interface Statistic {
+    label: string;
+    value: string;
+    /** Shown before the value. */
+    icon?: ReactNode;
+}
+
+/** Two or three labelled figures side by side. */
+export default function StatisticsPanel({ statistics }: { statistics: Statistic[] }): ReactElement {
+    const colors = useColors();
+    return (
+        <View style={[styles.panel, { backgroundColor: colors.subtle }]}>
+            {statistics.map(({ label, value, icon }, index) => (
+                <View
+                    key={label}
+                    accessible
+                    style={[styles.cell, index > 0 && { borderLeftWidth: 1, borderLeftColor: colors.border }]}
+                >
+                    <AppText variant='caption' color='muted'>
+                        {label}
+                    </AppText>
+                    <View style={styles.valueRow}>
+                        {icon}
+                        <AppText variant='heading' style={styles.value}>
+                            {value}
+                        </AppText>
+                    </View>
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { flexDirection: 'row', paddingVertical: SPACING.m, borderRadius: RADII.control },
+    cell: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.m },
+    valueRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+    value: { flexShrink: 1 },
+});

@@ -1,0 +1,3 @@
+export function useMyUnfinishedTaskCount(): number {
+    return 0;
+}

@@ -1,0 +1,10 @@
+import { use } from 'react';
+
+import { ServicesContext } from '@providers/ServicesContext';
+import type { Services } from '@services/createServices';
+
+export function useServices(): Services {
+    const services = use(ServicesContext);
+    if (!services) throw new Error('useServices requires ServicesContext');
+    return services;
+}

@@ -1,0 +1,5 @@
+import type { LocationSource } from '../location';
+
+export function createNativeLocationSource(): LocationSource {
+    return {};
+}

@@ -1,0 +1,5 @@
+import type { PasskeyClient } from '../passkeys';
+
+export function createNativePasskeyClient(): PasskeyClient {
+    return {};
+}

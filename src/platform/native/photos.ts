@@ -1,0 +1,5 @@
+import type { PhotoSource } from '../photos';
+
+export function createNativePhotoSource(): PhotoSource {
+    return {};
+}

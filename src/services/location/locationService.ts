@@ -1,0 +1,7 @@
+import type { CoreServices } from '../core/coreServices';
+
+export type LocationService = object;
+
+export function createLocationService<Dependencies extends CoreServices>(_dependencies: Dependencies): LocationService {
+    return {};
+}

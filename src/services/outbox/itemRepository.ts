@@ -1,0 +1,76 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { KeyValueStorage } from '@platform/storage';
+
+import type { OutboxItem } from './outboxItem';
+
+export interface OutboxState {
+    /** In sequence order. */
+    items: OutboxItem[];
+}
+
+/** Holds the outbox items in memory and in storage, each under its own key. */
+export interface ItemRepository {
+    store: StoreApi<OutboxState>;
+    getItems(): OutboxItem[];
+    restoreItems(): Promise<void>;
+    /** Stores the item, and only then shows it. Rejects if the storage does. */
+    appendItem(item: Omit<OutboxItem, 'sequence'>): Promise<void>;
+    /** Applies changes to the matching items at once, and then stores them. */
+    updateItems(isMatch: (item: OutboxItem) => boolean, changes: Partial<OutboxItem>): Promise<void>;
+    /** Hides the items at once. They leave the storage after precondition has resolved. */
+    removeItems(items: OutboxItem[], precondition?: Promise<void>): Promise<void>;
+}
+
+const KEY_PREFIX = 'outbox/';
+
+export function createItemRepository(storage: KeyValueStorage): ItemRepository {
+    const store = createStore<OutboxState>(() => ({ items: [] }));
+    const writeMutex = new Mutex();
+    let lastSequence = 0;
+
+    const getItems = (): OutboxItem[] => store.getState().items;
+
+    function writeItems(items: OutboxItem[]): Promise<void> {
+        return storage.writeEntries(items.map((item) => [KEY_PREFIX + item.id, JSON.stringify(item)]));
+    }
+
+    return {
+        store,
+        getItems,
+        async restoreItems() {
+            const items = (await storage.readEntries(KEY_PREFIX))
+                .map(([, value]) => JSON.parse(value) as OutboxItem)
+                .sort((left, right) => left.sequence - right.sequence);
+            lastSequence = items.at(-1)?.sequence ?? 0;
+            store.setState({ items });
+        },
+        appendItem: (newItem) =>
+            writeMutex.runExclusive(async () => {
+                lastSequence += 1;
+                const item = { ...newItem, sequence: lastSequence };
+                await writeItems([item]);
+                store.setState({ items: [...getItems(), item] });
+            }),
+        async updateItems(isMatch, changes) {
+            const ids = new Set(
+                getItems()
+                    .filter(isMatch)
+                    .map(({ id }) => id),
+            );
+            if (ids.size === 0) return;
+            store.setState({ items: getItems().map((item) => (ids.has(item.id) ? { ...item, ...changes } : item)) });
+            await writeMutex
+                .runExclusive(() => writeItems(getItems().filter(({ id }) => ids.has(id))))
+                // The stored item is still complete; only its retry state is out of date.
+                .catch((error: unknown) => console.warn('Outbox update was not stored', error));
+        },
+        async removeItems(items, precondition) {
+            const ids = new Set(items.map(({ id }) => id));
+            store.setState({ items: getItems().filter(({ id }) => !ids.has(id)) });
+            await precondition;
+            await writeMutex.runExclusive(() => storage.removeEntries([...ids].map((id) => KEY_PREFIX + id)));
+        },
+    };
+}

@@ -1,0 +1,44 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AppPlatform } from '@platform/AppPlatform';
+import { coalesceCalls } from '@util/coalesceCalls';
+
+interface CredentialsState {
+    token: string | null;
+    /** Tokens of sessions that ended offline. They are kept solely to retry the sign-out. */
+    tokensToRevoke: string[];
+}
+
+/** The bearer tokens, in memory and in the phone's encrypted storage. */
+export interface Credentials {
+    store: StoreApi<CredentialsState>;
+    getToken(): string | null;
+    restoreTokens(): Promise<void>;
+    /** Applies changes at once, and resolves when they are stored. */
+    updateTokens(changes: Partial<CredentialsState>): Promise<void>;
+}
+
+export const CREDENTIALS_KEY = 'credentials';
+export const INSTALLATION_KEY = 'installation';
+
+export function createCredentials({ storage, secrets }: Pick<AppPlatform, 'storage' | 'secrets'>): Credentials {
+    const store = createStore<CredentialsState>(() => ({ token: null, tokensToRevoke: [] }));
+    const writeTokens = coalesceCalls(() => secrets.writeSecret(CREDENTIALS_KEY, JSON.stringify(store.getState())));
+    return {
+        store,
+        getToken: () => store.getState().token,
+        async restoreTokens() {
+            const isNewInstallation = (await storage.readEntries(INSTALLATION_KEY)).length === 0;
+            if (isNewInstallation) {
+                // The iOS keychain still holds the token of a previous installation.
+                await writeTokens();
+                await storage.writeEntries([[INSTALLATION_KEY, 'true']]);
+            }
+            store.setState(JSON.parse((await secrets.readSecret(CREDENTIALS_KEY)) ?? '{}'));
+        },
+        updateTokens(changes) {
+            store.setState(changes);
+            return writeTokens();
+        },
+    };
+}

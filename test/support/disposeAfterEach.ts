@@ -1,0 +1,3 @@
+import { disposePhones } from './phone';
+
+afterEach(disposePhones);
