@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+
+import type { StaticScreenProps } from '@react-navigation/native';
+
+import Screen from '@components/Screen';
+import StackHeader from '@components/StackHeader';
+
+export default function TaskDetailScreen(_props: StaticScreenProps<{ taskId: string }>): ReactElement {
+    return (
+        <Screen>
+            <StackHeader title='Task' />
+        </Screen>
+    );
+}
