@@ -110,6 +110,14 @@ paths:
           description: The changed user.
           content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
         default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteAccount
+      summary: >-
+        Deletes the caller's account, and their farm if they are its only member. Their placemarks and tasks pass to
+        the farm's owner. 409 `farm_has_members` for an owner who must first transfer the farm.
+      responses:
+        '204': { description: The account is deleted and all its tokens are revoked. }
+        default: { $ref: '#/components/responses/Error' }
   /farms:
     post:
       operationId: createFarm
@@ -144,6 +152,59 @@ paths:
         '200':
           description: The members.
           content: { application/json: { schema: { $ref: '#/components/schemas/MemberList' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /farms/{farmId}/members/{userId}:
+    patch:
+      operationId: changeMemberRole
+      summary: Changes a member's role. Admins only. 403 for demoting the owner.
+      parameters: [{ $ref: '#/components/parameters/FarmId' }, { $ref: '#/components/parameters/UserId' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RoleUpdate' } } }
+      responses:
+        '200':
+          description: The changed member.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: removeMember
+      summary: >-
+        Ends a membership, with the member's sharing and machine session. A member can leave; an admin can remove
+        another member, which also replaces the invite code. 403 for the owner's membership.
+      parameters: [{ $ref: '#/components/parameters/FarmId' }, { $ref: '#/components/parameters/UserId' }]
+      responses:
+        '204': { description: The membership has ended. }
+        default: { $ref: '#/components/responses/Error' }
+  /farms/{farmId}/invite-code:
+    post:
+      operationId: replaceInviteCode
+      summary: Replaces the invite code. Admins only.
+      parameters: [{ $ref: '#/components/parameters/FarmId' }]
+      responses:
+        '200':
+          description: The farm with its new code.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Farm' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /farms/{farmId}/owner:
+    put:
+      operationId: transferFarm
+      summary: Makes a member the owner and an admin. Owner only; the previous owner stays an admin.
+      parameters: [{ $ref: '#/components/parameters/FarmId' }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/FarmTransfer' } } }
+      responses:
+        '200':
+          description: The farm with its new owner.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Farm' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /farms/{farmId}:
+    delete:
+      operationId: deleteFarm
+      summary: Deletes the farm with all its records. Owner only. 409 `farm_has_members` unless the owner is alone.
+      parameters: [{ $ref: '#/components/parameters/FarmId' }]
+      responses:
+        '204': { description: The farm is deleted. }
         default: { $ref: '#/components/responses/Error' }
   /farms/{farmId}/placemarks:
     post:
@@ -552,6 +613,16 @@ components:
       required: [inviteCode]
       properties:
         inviteCode: { $ref: '#/components/schemas/TypedCode' }
+    FarmTransfer:
+      type: object
+      required: [userId]
+      properties:
+        userId: { type: string, format: uuid }
+    RoleUpdate:
+      type: object
+      required: [role]
+      properties:
+        role: { $ref: '#/components/schemas/Role' }
     PhotoOwnerType: { type: string, enum: [task, placemark, message] }
     Photo:
       type: object

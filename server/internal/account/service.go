@@ -34,14 +34,12 @@ func (s *Service) GetMe(ctx context.Context, caller feature.Caller) (api.Me, err
 	if err != nil {
 		return api.Me{}, err
 	}
-	membership, err := farm.GetMembership(ctx, s.Pool, caller.UserID)
+	callerFarm, farmErr := farm.GetByMember(ctx, s.Pool, caller.UserID)
+	membership, membershipErr := farm.GetMembership(ctx, s.Pool, caller.UserID)
+	err = errors.Join(farmErr, membershipErr)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return api.Me{User: account}, nil
 	}
-	if err != nil {
-		return api.Me{}, err
-	}
-	callerFarm, err := farm.GetByID(ctx, s.Pool, membership.FarmID)
 	return api.Me{User: account, Farm: &callerFarm, Membership: &membership}, err
 }
 
@@ -52,8 +50,15 @@ func (s *Service) UpdateProfile(ctx context.Context, caller feature.Caller, upda
 		if err != nil {
 			return api.User{}, err
 		}
-		audience := event.Audience{FarmID: caller.FarmID, UserIDs: []uuid.UUID{caller.UserID}}
-		return account, event.PublishCollectionChange(ctx, tx, audience, api.CollectionMe, api.CollectionMembers)
+		farmIDs, err := listRelatedFarmIDs(ctx, tx, caller.UserID)
+		if err != nil {
+			return api.User{}, err
+		}
+		if err := publishParticipantChanges(ctx, tx, farmIDs); err != nil {
+			return api.User{}, err
+		}
+		audience := event.Audience{UserIDs: []uuid.UUID{caller.UserID}}
+		return account, event.PublishCollectionChange(ctx, tx, audience, api.CollectionMe)
 	})
 }
 
@@ -65,4 +70,13 @@ func (s *Service) SignOut(ctx context.Context, caller feature.Caller) error {
 		}
 		return auth.RevokeToken(ctx, tx, caller.UserID, caller.TokenID)
 	})
+}
+
+func publishParticipantChanges(ctx context.Context, tx pgx.Tx, farmIDs []uuid.UUID) error {
+	for _, farmID := range farmIDs {
+		if err := farm.PublishParticipantChange(ctx, tx, farmID); err != nil {
+			return err
+		}
+	}
+	return nil
 }

@@ -60,6 +60,15 @@ func deleteCodesCreatedBefore(ctx context.Context, db postgres.Querier, cutoff t
 	return err
 }
 
+func deleteCodesByEmail(ctx context.Context, db postgres.Querier, email string) error {
+	_, err := db.Exec(ctx, `DELETE FROM sign_in_codes WHERE email = $1`, email)
+	return err
+}
+
+func listTokenIDs(ctx context.Context, db postgres.Querier, userID uuid.UUID) ([]uuid.UUID, error) {
+	return postgres.QueryValues[uuid.UUID](ctx, db, `SELECT id FROM tokens WHERE user_id = $1`, userID)
+}
+
 func insertToken(ctx context.Context, db postgres.Querier, userID uuid.UUID, tokenHash []byte, now time.Time) error {
 	_, err := db.Exec(ctx,
 		`INSERT INTO tokens (user_id, token_hash, last_used_at) VALUES ($1, $2, $3)`, userID, tokenHash, now)

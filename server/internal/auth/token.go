@@ -50,3 +50,17 @@ func RevokeToken(ctx context.Context, tx pgx.Tx, userID, tokenID uuid.UUID) erro
 	}
 	return event.PublishTokenRevocation(ctx, tx, userID, tokenID)
 }
+
+// DeleteCredentials revokes all tokens of account and deletes the sign-in codes of its address.
+func DeleteCredentials(ctx context.Context, tx pgx.Tx, account api.User) error {
+	tokenIDs, err := listTokenIDs(ctx, tx, account.ID)
+	if err != nil {
+		return err
+	}
+	for _, tokenID := range tokenIDs {
+		if err := RevokeToken(ctx, tx, account.ID, tokenID); err != nil {
+			return err
+		}
+	}
+	return deleteCodesByEmail(ctx, tx, account.Email)
+}

@@ -13,6 +13,7 @@ import (
 	"headland/internal/feature"
 	"headland/internal/postgres"
 	"headland/internal/shortcode"
+	"headland/internal/user"
 )
 
 // Service implements the operations on farms.
@@ -68,6 +69,9 @@ func (s *Service) ListMembers(ctx context.Context, caller feature.Caller, farmID
 }
 
 func (s *Service) addMember(ctx context.Context, tx pgx.Tx, farmID, userID uuid.UUID, role api.Role) error {
+	if _, err := user.LockByID(ctx, tx, userID); err != nil {
+		return err
+	}
 	err := insertMembership(ctx, tx, farmID, userID, role, s.Clock.Now())
 	if postgres.ViolatesConstraint(err, "memberships_pkey") {
 		return apperror.NewConflict("already_in_farm", "user %s already belongs to a farm", userID)
@@ -81,10 +85,5 @@ func (s *Service) addMember(ctx context.Context, tx pgx.Tx, farmID, userID uuid.
 	if err := event.PublishFarmChange(ctx, tx, userID, farmID); err != nil {
 		return err
 	}
-	newMember := event.Audience{UserIDs: []uuid.UUID{userID}}
-	if err := event.PublishCollectionChange(ctx, tx, newMember, api.CollectionMe); err != nil {
-		return err
-	}
-	return event.PublishCollectionChange(ctx, tx, event.Audience{FarmID: farmID},
-		api.CollectionMembers, api.CollectionFriendships, api.CollectionConversations)
+	return PublishParticipantChange(ctx, tx, farmID)
 }

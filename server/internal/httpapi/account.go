@@ -21,3 +21,9 @@ func (h handler) UpdateProfile(
 	user, err := h.Account.UpdateProfile(ctx, getCaller(ctx), *request.Body)
 	return api.UpdateProfile200JSONResponse(user), err
 }
+
+func (h handler) DeleteAccount(
+	ctx context.Context, _ api.DeleteAccountRequestObject,
+) (api.DeleteAccountResponseObject, error) {
+	return api.DeleteAccount204Response{}, h.Account.DeleteAccount(ctx, getCaller(ctx))
+}

@@ -7,8 +7,10 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"headland/internal/api"
+	"headland/internal/apperror"
 	"headland/internal/postgres"
 	"headland/internal/shortcode"
 )
@@ -21,9 +23,17 @@ var Colours = []string{
 
 const columns = `id, display_name, email, colour, friend_code, created_at`
 
-// GetByID returns the user with the given id.
+// errDeleted answers a request that was authenticated before the deletion of its account committed.
+var errDeleted = apperror.NewUnauthorized("account was deleted")
+
+// GetByID returns the user with the given id, or unauthorized if the account was deleted.
 func GetByID(ctx context.Context, db postgres.Querier, id uuid.UUID) (api.User, error) {
-	return postgres.QueryRecord[api.User](ctx, db, `SELECT `+columns+` FROM users WHERE id = $1`, id)
+	return queryUser(ctx, db, `SELECT `+columns+` FROM users WHERE id = $1 AND email IS NOT NULL`, id)
+}
+
+// LockByID is GetByID, and prevents the deletion of the account until tx ends. Call it after any farm's lock.
+func LockByID(ctx context.Context, tx pgx.Tx, id uuid.UUID) (api.User, error) {
+	return queryUser(ctx, tx, `SELECT `+columns+` FROM users WHERE id = $1 AND email IS NOT NULL FOR NO KEY UPDATE`, id)
 }
 
 // GetOrCreateByEmail returns the user with the normalized address email, creating one without a name if necessary.
@@ -37,9 +47,20 @@ func GetOrCreateByEmail(ctx context.Context, db postgres.Querier, email string, 
 
 // UpdateProfile sets the fields of update that are present.
 func UpdateProfile(ctx context.Context, db postgres.Querier, id uuid.UUID, update api.ProfileUpdate) (api.User, error) {
-	return postgres.QueryRecord[api.User](ctx, db, `
+	return queryUser(ctx, db, `
 		UPDATE users SET display_name = coalesce($2, display_name), colour = coalesce(upper($3), colour)
-		WHERE id = $1
+		WHERE id = $1 AND email IS NOT NULL
 		RETURNING `+columns,
 		id, update.DisplayName, update.Colour)
+}
+
+// AnonymizeByID removes everything that identifies the user. The row stays as the author of messages and tracks.
+func AnonymizeByID(ctx context.Context, tx pgx.Tx, id uuid.UUID) error {
+	_, err := tx.Exec(ctx, `UPDATE users SET email = NULL, friend_code = NULL, display_name = '' WHERE id = $1`, id)
+	return err
+}
+
+func queryUser(ctx context.Context, db postgres.Querier, sql string, args ...any) (api.User, error) {
+	account, err := postgres.QueryRecord[api.User](ctx, db, sql, args...)
+	return account, postgres.ReplaceNoRows(err, errDeleted)
 }
