@@ -1,7 +1,49 @@
+import { hasErrorCode } from '@api/errors';
+import { readResponse } from '@api/httpClient';
+import type { Friendship } from '@api/schema';
+
 import type { CoreServices } from '../core/coreServices';
+import { type CachedCollection, createCachedCollection } from '../sync/cachedCollection';
 
-export type FriendService = object;
+/** The friendships of the user's farm and those in which the user is the provider. Every change needs a connection. */
+export interface FriendService {
+    friendships: CachedCollection<Friendship>;
+    /** Resolves to the existing friendship if the farm already has one with that user. */
+    requestFriendship(farmId: string, friendCode: string): Promise<Friendship>;
+    acceptFriendship(id: string): Promise<void>;
+    /** Declines, withdraws or ends the friendship. */
+    endFriendship(id: string): Promise<void>;
+}
 
-export function createFriendService<Dependencies extends CoreServices>(_dependencies: Dependencies): FriendService {
-    return {};
+export function createFriendService(core: CoreServices): FriendService {
+    const { api } = core;
+    const friendships = createCachedCollection<Friendship>(core, {
+        name: 'friendships',
+        getId: (friendship) => friendship.id,
+        fetchPage: ({ headers }) => api.GET('/friendships', { headers }),
+    });
+
+    return {
+        friendships,
+        async requestFriendship(farmId, friendCode) {
+            const friendship = await readResponse(
+                api.POST('/farms/{farmId}/friendships', { params: { path: { farmId } }, body: { friendCode } }),
+            );
+            friendships.putRecord(friendship);
+            return friendship;
+        },
+        async acceptFriendship(id) {
+            friendships.putRecord(
+                await readResponse(api.POST('/friendships/{id}/accept', { params: { path: { id } } })),
+            );
+        },
+        async endFriendship(id) {
+            try {
+                await readResponse(api.DELETE('/friendships/{id}', { params: { path: { id } } }));
+            } catch (error) {
+                if (!hasErrorCode(error, 'not_found')) throw error;
+            }
+            friendships.removeRecord(id);
+        },
+    };
 }
