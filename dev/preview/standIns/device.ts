@@ -1,21 +1,30 @@
 import type { Device } from '@platform/device';
 
-import { deviceStore } from '../deviceStore';
-import { showSystemBanner } from './systemBanner';
+import { type DeviceState, deviceStore } from '../deviceStore';
+import { showSettingsBanner, showSystemBanner } from './systemBanner';
+
+// On a phone, the user changes a permission in the system settings and then returns to the app.
+const APP_STATE_KEYS: (keyof DeviceState)[] = [
+    'isInForeground',
+    'locationPermission',
+    'isBackgroundLocationAllowed',
+    'isPreciseLocationAllowed',
+    'areLocationServicesEnabled',
+    'areNotificationsAllowed',
+];
 
 export function createPreviewDevice(): Device {
     return {
         generateId: () => crypto.randomUUID(),
         isInForeground: () => deviceStore.getState().isInForeground,
         addForegroundListener: (listener) =>
-            deviceStore.subscribe(({ isInForeground }, previousState) => {
-                if (isInForeground !== previousState.isInForeground) listener(isInForeground);
+            deviceStore.subscribe((state, previousState) => {
+                if (APP_STATE_KEYS.some((key) => state[key] !== previousState[key])) listener(state.isInForeground);
             }),
         playHapticFeedback: () => console.debug('Haptic feedback'),
         copyText: (text) => navigator.clipboard.writeText(text),
         shareText: async (text) => showSystemBanner({ title: 'Share sheet', text }),
-        openSettings: async () =>
-            showSystemBanner({ title: 'System settings', text: 'Change permissions in the panel beside the phone.' }),
+        openSettings: async () => showSettingsBanner(),
         setKeepAwake: async (isEnabled) => console.debug(`Keep awake: ${isEnabled}`),
     };
 }

@@ -20,3 +20,7 @@ export function showSystemBanner({ title, text, onPress }: SystemBanner): void {
     document.body.append(banner);
     setTimeout(() => banner.remove(), VISIBLE_DURATION_MS);
 }
+
+export function showSettingsBanner(): void {
+    showSystemBanner({ title: 'System settings', text: 'Change permissions in the panel beside the phone.' });
+}

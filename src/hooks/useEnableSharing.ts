@@ -1,0 +1,35 @@
+import { useConfirmation } from './useConfirmation';
+import { useLocationAccess } from './useLocationAccess';
+import { useMe } from './useMe';
+import { useServices } from './useServices';
+
+/** Returns a function that explains sharing, asks for its permissions and turns it on. It resolves to its success. */
+export function useEnableSharing(): () => Promise<boolean> {
+    const { location } = useServices();
+    const { farm } = useMe();
+    const { access, requestAccess } = useLocationAccess();
+    const requestConfirmation = useConfirmation();
+
+    function explainSharing(farmName: string): Promise<boolean> {
+        return requestConfirmation({
+            icon: 'navigate',
+            title: 'Let your team see where you are',
+            text:
+                `Only members of ${farmName} see your location, and only until you turn sharing off.\n\n` +
+                'To keep sharing while the app is closed, allow location all the time when your phone asks.',
+            confirmLabel: 'Continue',
+            cancelLabel: 'Not now',
+        });
+    }
+
+    return async () => {
+        if (!farm) return false;
+        const { hasSharedBefore } = location.sharingStore.getState();
+        const needsExplanation = !hasSharedBefore || access?.permission === 'undetermined';
+        if (needsExplanation && !(await explainSharing(farm.name))) return false;
+        if (!(await requestAccess())) return false;
+        await location.requestBackgroundAccess();
+        await location.enableSharing();
+        return true;
+    };
+}
