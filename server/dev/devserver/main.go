@@ -3,6 +3,7 @@
 package main
 
 import (
+	"cmp"
 	"context"
 	"crypto/rand"
 	"errors"
@@ -27,6 +28,7 @@ var (
 	address          = flag.String("address", "127.0.0.1:8080", "listen address")
 	isTemporary      = flag.Bool("temporary", false, "use a new database and photo directory, and delete both on exit")
 	photoDirectory   = flag.String("photos", ".cache/photos", "photo directory")
+	previewHost      = flag.String("preview-host", "", "host and port of a preview that Metro serves; it is the passkey origin")
 	previewDirectory = flag.String("preview", "", "directory of an exported browser preview to serve")
 )
 
@@ -72,7 +74,8 @@ func serveApplication(ctx context.Context, cfg config.Config) error {
 	if err != nil {
 		return err
 	}
-	cfg.PublicURL = url.URL{Scheme: "http", Host: fmt.Sprintf("localhost:%d", listener.Addr().(*net.TCPAddr).Port)}
+	serverHost := fmt.Sprintf("localhost:%d", listener.Addr().(*net.TCPAddr).Port)
+	cfg.PublicURL = url.URL{Scheme: "http", Host: cmp.Or(*previewHost, serverHost)}
 	mailbox := &dev.Mailbox{}
 	instance, err := server.New(ctx, server.Options{
 		Config:         cfg,
@@ -85,6 +88,6 @@ func serveApplication(ctx context.Context, cfg config.Config) error {
 	}
 	defer instance.Close()
 	instance.Handler = addDevelopmentRoutes(instance, mailbox, *previewDirectory)
-	fmt.Println(cfg.PublicURL.String())
+	fmt.Println("http://" + serverHost)
 	return instance.Serve(ctx, listener)
 }
