@@ -206,6 +206,59 @@ paths:
       responses:
         '204': { description: The farm is deleted. }
         default: { $ref: '#/components/responses/Error' }
+  /photos:
+    post:
+      operationId: uploadPhoto
+      summary: Adds a photo to a task, placemark or message. 409 with a code of the owner, such as its photo limit.
+      description: >-
+        The stored photo is upright and has no metadata. 400 for a file that is not a complete JPEG or exceeds 4096 px
+        a side; 413 above 10 MB; 503 if the connection ends early or the disk is full.
+      requestBody:
+        required: true
+        content: { multipart/form-data: { schema: { $ref: '#/components/schemas/PhotoUpload' } } }
+      responses:
+        '200':
+          description: The stored photo.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Photo' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /photos/{id}:
+    get:
+      operationId: getPhoto
+      summary: Returns the JPEG to those who can see its owner.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { name: size, in: query, schema: { $ref: '#/components/schemas/PhotoSize' } }
+      responses:
+        '200':
+          description: The JPEG.
+          content: { image/jpeg: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deletePhoto
+      summary: Removes a photo from a placemark. The photos of tasks and messages are history and get 403.
+      parameters: [{ $ref: '#/components/parameters/Id' }]
+      responses:
+        '204': { description: The photo was deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /notifications:
+    get:
+      operationId: listNotifications
+      summary: Lists the caller's notifications of the last 7 days, newest first. Listing removes none.
+      parameters:
+        - { $ref: '#/components/parameters/Cursor' }
+        - name: afterSeq
+          in: query
+          description: The highest `seq` that the client has received.
+          schema: { type: integer, format: int64, minimum: 0, maximum: 9007199254740991 }
+        - name: since
+          in: query
+          description: Omits notifications that were created before this time.
+          schema: { type: string, format: date-time }
+      responses:
+        '200':
+          description: One page of notifications.
+          content: { application/json: { schema: { $ref: '#/components/schemas/NotificationList' } } }
+        default: { $ref: '#/components/responses/Error' }
   /farms/{farmId}/machines:
     get:
       operationId: listMachines
@@ -739,6 +792,18 @@ components:
       properties:
         role: { $ref: '#/components/schemas/Role' }
     PhotoOwnerType: { type: string, enum: [task, placemark, message] }
+    PhotoSize:
+      type: string
+      description: The default is `full`. A thumbnail has a long edge of at most 640 px.
+      enum: [full, thumbnail]
+    PhotoUpload:
+      type: object
+      required: [id, ownerType, ownerId, file]
+      properties:
+        id: { type: string, format: uuid }
+        ownerType: { $ref: '#/components/schemas/PhotoOwnerType' }
+        ownerId: { type: string, format: uuid }
+        file: { type: string, format: binary }
     Photo:
       type: object
       required: [id, ownerType, ownerId, width, height, createdAt]
@@ -749,6 +814,25 @@ components:
         width: { type: integer }
         height: { type: integer }
         createdAt: { type: string, format: date-time }
+    Notification:
+      type: object
+      required: [id, seq, title, body, data, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        seq: { type: integer, format: int64, description: Higher than that of every notification delivered before it. }
+        title: { type: string }
+        body: { type: string }
+        data:
+          type: object
+          description: What a tap opens, as `taskId`, `conversationId` or `friendshipId`.
+          additionalProperties: { type: string }
+        createdAt: { type: string, format: date-time }
+    NotificationList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
+        nextCursor: { type: string, nullable: true }
     MachineName: { type: string, minLength: 1, maxLength: 60 }
     MachineKind: { type: string, enum: [tractor, combine, trailer, sprayer, other] }
     Machine:
@@ -1186,6 +1270,7 @@ components:
         collection:changed: { $ref: '#/components/schemas/CollectionChange' }
         location:changed: { $ref: '#/components/schemas/LocationFix' }
         location:cleared: { $ref: '#/components/schemas/LocationRemoval' }
+        notification:new: { $ref: '#/components/schemas/Notification' }
         track:changed: { $ref: '#/components/schemas/TrackChange' }
         placemark:changed: { $ref: '#/components/schemas/Placemark' }
         placemark:removed: { $ref: '#/components/schemas/PlacemarkRemoval' }

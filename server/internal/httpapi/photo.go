@@ -1,0 +1,38 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+
+	"headland/internal/api"
+)
+
+func (h handler) UploadPhoto(
+	ctx context.Context, request api.UploadPhotoRequestObject,
+) (api.UploadPhotoResponseObject, error) {
+	photo, err := h.Photo.UploadPhoto(ctx, getCaller(ctx), request.Body)
+	return api.UploadPhoto200JSONResponse(photo), err
+}
+
+func (h handler) GetPhoto(ctx context.Context, request api.GetPhotoRequestObject) (api.GetPhotoResponseObject, error) {
+	size := api.PhotoSizeFull
+	if request.Params.Size != nil {
+		size = *request.Params.Size
+	}
+	file, err := h.Photo.OpenPhoto(ctx, getCaller(ctx), request.ID, size)
+	if err != nil {
+		return nil, err
+	}
+	info, err := file.Stat()
+	if err != nil {
+		return nil, errors.Join(err, file.Close())
+	}
+	// The generated code closes Body.
+	return api.GetPhoto200ImageJpegResponse{Body: file, ContentLength: info.Size()}, nil
+}
+
+func (h handler) DeletePhoto(
+	ctx context.Context, request api.DeletePhotoRequestObject,
+) (api.DeletePhotoResponseObject, error) {
+	return api.DeletePhoto204Response{}, h.Photo.DeletePhoto(ctx, getCaller(ctx), request.ID)
+}
