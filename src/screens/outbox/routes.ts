@@ -1,2 +1,3 @@
-/** The screens of this area that any tab can push, by route name. */
-export const OUTBOX_ROUTES = {};
+import UnsentChangesScreen from './UnsentChangesScreen';
+
+export const OUTBOX_ROUTES = { UnsentChanges: UnsentChangesScreen };

@@ -1,9 +1,71 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { NotificationPermission } from '@platform/notifier';
+
 import type { CoreServices } from '../core/coreServices';
+import type { Runtime } from '../core/runtime';
+import { createInbox, type Inbox } from './inbox';
+import { createPresenter, type Presenter } from './presenter';
+import { createReminderScheduler, type ReminderScheduler } from './reminders';
 
-export type NotificationService = object;
+export interface NotificationService
+    extends Omit<Presenter, 'showFailure'>, Pick<Inbox, 'fetchIfDue'>, Pick<ReminderScheduler, 'replaceReminders'> {
+    /** permission is null until the app has come to the foreground. */
+    permissionStore: StoreApi<{ permission: NotificationPermission | null }>;
+    /** Shows the system's question unless the user has answered it. Resolves to whether notifications are allowed. */
+    requestPermission(): Promise<boolean>;
+}
 
-export function createNotificationService<Dependencies extends CoreServices>(
-    _dependencies: Dependencies,
-): NotificationService {
-    return {};
+export function createNotificationService(core: CoreServices & { runtime: Runtime }): NotificationService {
+    const { credentials, lifecycle, outbox, runtime } = core;
+    const { notifier } = core.platform;
+    const permissionStore = createStore<{ permission: NotificationPermission | null }>(() => ({ permission: null }));
+    const presenter = createPresenter(core);
+    const inbox = createInbox(core, presenter);
+    const reminders = createReminderScheduler(core);
+
+    async function applyPermission(permission: NotificationPermission): Promise<void> {
+        permissionStore.setState({ permission });
+        await reminders.refreshSchedule();
+    }
+
+    const updatePeriodicTask = (): Promise<void> => notifier.setPeriodicTaskEnabled(credentials.getToken() !== null);
+
+    notifier.definePeriodicTask(async () => {
+        await runtime.restoreState();
+        await Promise.all([inbox.fetchNotifications(), outbox.sendDueItems()]);
+    });
+    outbox.addFailureListener((item) =>
+        presenter.showFailure({
+            id: 'outbox-failure',
+            title: `Not sent: ${outbox.describeItem(item).title}`,
+            body: item.failureText,
+            data: { outboxItemId: item.id },
+        }),
+    );
+    lifecycle.enteredForeground.addListener(async () => applyPermission(await notifier.getPermission()));
+    lifecycle.enteredForeground.addListener(updatePeriodicTask);
+    lifecycle.sessionStarted.addListener(updatePeriodicTask);
+    lifecycle.sessionEnding.addListener(updatePeriodicTask);
+    lifecycle.sessionEnding.addListener(() => reminders.replaceReminders([]));
+    lifecycle.sessionEnding.addListener(() => notifier.dismissNotifications(() => true));
+    lifecycle.membershipEnding.addListener(() =>
+        notifier.dismissNotifications((data) => Boolean(data.taskId ?? data.conversationId)),
+    );
+
+    return {
+        permissionStore,
+        addTapListener: presenter.addTapListener,
+        showNotification: presenter.showNotification,
+        suppressConversation: presenter.suppressConversation,
+        fetchIfDue: inbox.fetchIfDue,
+        replaceReminders: reminders.replaceReminders,
+        async requestPermission() {
+            const currentPermission = await notifier.getPermission();
+            const permission =
+                currentPermission === 'undetermined' ? await notifier.requestPermission() : currentPermission;
+            await applyPermission(permission);
+            return permission === 'granted';
+        },
+    };
 }

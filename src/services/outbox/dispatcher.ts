@@ -1,7 +1,8 @@
 import { ConnectionError, describeError, type ErrorTexts, hasErrorCode, isPermanentError } from '@api/errors';
+import { createEmitter, type Unsubscribe } from '@util/emitter';
 
 import type { ItemRepository } from './itemRepository';
-import { type OutboxItem, QUEUE_NAMES, type QueueName } from './outboxItem';
+import { type FailedItem, type OutboxItem, QUEUE_NAMES, type QueueName } from './outboxItem';
 import { findSendableItem, getDueTimeMs, getRetryDelayMs } from './scheduling';
 
 /** Decides when items are sent and records the outcome of each attempt. */
@@ -10,6 +11,8 @@ export interface Dispatcher {
     sendDueItems(): Promise<void>;
     /** Cancels the backoff of every item, then behaves like sendDueItems. */
     retryImmediately(): Promise<void>;
+    /** Reports each item that the server refuses. */
+    addFailureListener(listener: (item: FailedItem) => void | Promise<void>): Unsubscribe;
     isSending(itemId: string): boolean;
     cancelTimer(): void;
 }
@@ -23,6 +26,7 @@ interface Dependencies {
 
 export function createDispatcher({ repository, canSend, sendItem, getErrorTexts }: Dependencies): Dispatcher {
     const attemptsByQueue = new Map<QueueName, { itemId: string; completion: Promise<void> }>();
+    const failures = createEmitter<FailedItem>();
     let timer: ReturnType<typeof setTimeout> | undefined;
     let immediateRetryCount = 0;
 
@@ -34,12 +38,15 @@ export function createDispatcher({ repository, canSend, sendItem, getErrorTexts 
             const attempts = item.attempts + 1;
             // The connection may have returned while this attempt was waiting for its timeout.
             const delayMs = immediateRetryCount === initialRetryCount ? getRetryDelayMs(attempts) : 0;
+            const failureText = isPermanentError(error) ? describeError(error, getErrorTexts(item)) : null;
             await repository.updateItems(({ id }) => id === item.id, {
                 attempts,
                 nextAttemptAtMs: Date.now() + delayMs,
                 blocksQueue: error instanceof ConnectionError || hasErrorCode(error, 'rate_limited'),
-                failureText: isPermanentError(error) ? describeError(error, getErrorTexts(item)) : null,
+                failureText,
             });
+            const isDiscarded = !repository.getItems().some(({ id }) => id === item.id);
+            if (failureText !== null && !isDiscarded) await failures.emitEvent({ ...item, failureText });
         }
     }
 
@@ -72,6 +79,7 @@ export function createDispatcher({ repository, canSend, sendItem, getErrorTexts 
 
     return {
         sendDueItems,
+        addFailureListener: failures.addListener,
         async retryImmediately() {
             immediateRetryCount += 1;
             await repository.updateItems((item) => item.nextAttemptAtMs > 0, { nextAttemptAtMs: 0 });

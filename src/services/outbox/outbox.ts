@@ -10,7 +10,7 @@ import type { OutboxItem } from './outboxItem';
 import { collectDependentItems } from './scheduling';
 
 /** Stores the user's changes and delivers each one, in order, across restarts and lost connections. */
-export interface Outbox extends Pick<Dispatcher, 'sendDueItems' | 'retryImmediately'> {
+export interface Outbox extends Pick<Dispatcher, 'sendDueItems' | 'retryImmediately' | 'addFailureListener'> {
     store: StoreApi<OutboxState>;
     defineCommand<Payload>(definition: CommandDefinition<Payload>): Command<Payload>;
     describeItem(item: OutboxItem): ItemDescription;
@@ -98,6 +98,7 @@ export function createOutbox({ storage, cache, generateId, getTimestamp, getUser
         defineCommand,
         describeItem: (item) => getDefinition(item).describePayload(item.payload),
         restoreItems: repository.restoreItems,
+        addFailureListener: dispatcher.addFailureListener,
         sendDueItems: dispatcher.sendDueItems,
         retryImmediately: dispatcher.retryImmediately,
         async retryItem(itemId) {

@@ -34,3 +34,5 @@ export interface OutboxItem<Payload = unknown> extends ItemRelations {
     /** Set when the server refused the item. It then stays until the user retries or discards it. */
     failureText: string | null;
 }
+
+export type FailedItem = OutboxItem & { failureText: string };

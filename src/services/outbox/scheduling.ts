@@ -15,16 +15,22 @@ function dependsOnRecords(item: OutboxItem, recordIds: Set<string>): boolean {
     return recordIds.has(item.recordId) || (item.referencedIds ?? []).some((id) => recordIds.has(id));
 }
 
+/** Returns the items that will be sent without the user's help: those that neither failed nor wait for one that did. */
+export function selectDeliverableItems(items: OutboxItem[]): OutboxItem[] {
+    const blockedRecordIds = new Set<string>();
+    const deliverableItems: OutboxItem[] = [];
+    for (const item of items) {
+        if (item.failureText !== null || dependsOnRecords(item, blockedRecordIds)) blockedRecordIds.add(item.recordId);
+        else deliverableItems.push(item);
+    }
+    return deliverableItems;
+}
+
 /** Returns the first item of queue that is due and waits for no other item. items must be in sequence order. */
 export function findSendableItem(items: OutboxItem[], queue: QueueName, nowMs: number): OutboxItem | undefined {
     const pendingRecordIds = new Set<string>();
-    const failedRecordIds = new Set<string>();
     const pendingOrderKeys = new Set<string | undefined>();
-    for (const item of items) {
-        if (item.failureText !== null || dependsOnRecords(item, failedRecordIds)) {
-            failedRecordIds.add(item.recordId);
-            continue;
-        }
+    for (const item of selectDeliverableItems(items)) {
         const isWaiting = dependsOnRecords(item, pendingRecordIds) || pendingOrderKeys.has(item.orderKey);
         if (item.queue === queue && !isWaiting) {
             if (getDueTimeMs(item) <= nowMs) return item;

@@ -1,0 +1,76 @@
+import type { NotificationData } from '@platform/notifier';
+import { createEmitter, type Unsubscribe } from '@util/emitter';
+
+import type { CoreServices } from '../core/coreServices';
+import type { Notice } from '../core/notices';
+import { createSystemNotification, type LocalNotification } from './localNotification';
+
+/** Decides how a notification reaches the user, and reports taps. */
+export interface Presenter {
+    /** Without permission, it is shown as a notice inside the app. Never rejects. */
+    showNotification(notification: LocalNotification): Promise<void>;
+    /** Shows an error notice while the app is open, and a notification otherwise. */
+    showFailure(notification: LocalNotification): Promise<void>;
+    /** Dismisses the conversation's notifications, and shows no new ones while the app is in the foreground. */
+    suppressConversation(conversationId: string): Unsubscribe;
+    /** Also reports the tap that launched the app. */
+    addTapListener(listener: (data: NotificationData) => void): Unsubscribe;
+}
+
+type Dependencies = Pick<CoreServices, 'platform' | 'lifecycle' | 'notices'>;
+
+export function createPresenter({ platform: { notifier, device }, lifecycle, notices }: Dependencies): Presenter {
+    const noticeTaps = createEmitter<NotificationData>();
+    const suppressions = new Set<{ conversationId: string }>();
+
+    function isSuppressed(data: NotificationData = {}): boolean {
+        return (
+            device.isInForeground() &&
+            [...suppressions].some(({ conversationId }) => conversationId === data.conversationId)
+        );
+    }
+
+    async function dismissSuppressedNotifications(): Promise<void> {
+        await notifier
+            .dismissNotifications(isSuppressed)
+            .catch((error: unknown) => console.warn('Notifications were not dismissed', error));
+    }
+
+    function showNotice(kind: Notice['kind'], { title, body, data }: LocalNotification): void {
+        const action = data && { label: 'Open', onPress: () => void noticeTaps.emitEvent(data) };
+        notices.showNotice({ kind, title, text: body, action });
+    }
+
+    async function showNotification(notification: LocalNotification): Promise<void> {
+        if (isSuppressed(notification.data)) return;
+        try {
+            if ((await notifier.getPermission()) === 'granted') {
+                await notifier.showNotification(createSystemNotification(notification));
+            } else if (device.isInForeground()) {
+                showNotice('info', notification);
+            }
+        } catch (error) {
+            console.warn(`Notification ${notification.id} was not shown`, error);
+        }
+    }
+
+    lifecycle.enteredForeground.addListener(dismissSuppressedNotifications);
+
+    return {
+        showNotification,
+        async showFailure(notification) {
+            if (device.isInForeground()) showNotice('error', notification);
+            else await showNotification(notification);
+        },
+        suppressConversation(conversationId) {
+            const suppression = { conversationId };
+            suppressions.add(suppression);
+            void dismissSuppressedNotifications();
+            return () => void suppressions.delete(suppression);
+        },
+        addTapListener(listener) {
+            const subscriptions = [noticeTaps.addListener(listener), notifier.addTapListener(listener)];
+            return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+        },
+    };
+}

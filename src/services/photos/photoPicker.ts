@@ -1,0 +1,100 @@
+import { formatCount } from '@util/text';
+
+import type { CoreServices } from '../core/coreServices';
+import type { LocalPhoto } from './photo';
+import type { PhotoFiles } from './photoFiles';
+
+export type PhotoOrigin = 'camera' | 'gallery';
+
+interface PickRequest {
+    origin: PhotoOrigin;
+    maxCount: number;
+    /** Identifies the form that asks, so that it still gets its photos if the system ends the app meanwhile. */
+    pickerKey: string;
+}
+
+export interface PhotoPicker {
+    /** Resolves to no photos if the user cancels. Without camera permission it opens the gallery. */
+    pickPhotos(request: PickRequest): Promise<LocalPhoto[]>;
+    /** Imports the result of a picker during which the system ended the app. */
+    recoverPendingPhotos(): Promise<void>;
+    getRecoveredPhotos(): LocalPhoto[];
+    /** Returns, once, the recovered photos that were picked for pickerKey. */
+    takeRecoveredPhotos(pickerKey: string): LocalPhoto[];
+}
+
+interface PickerState {
+    openRequest: PickRequest | null;
+    recovery: { pickerKey: string; photos: LocalPhoto[] } | null;
+}
+
+type Dependencies = Pick<CoreServices, 'platform' | 'cache' | 'notices'>;
+
+export function createPhotoPicker({ platform, cache, notices }: Dependencies, files: PhotoFiles): PhotoPicker {
+    const store = cache.createStore<PickerState>('photoPicker', { openRequest: null, recovery: null });
+
+    async function openPicker({ origin, maxCount }: PickRequest): Promise<string[]> {
+        if (origin === 'camera') {
+            if (await platform.photos.requestCameraPermission()) return platform.photos.openCamera();
+            notices.showNotice({
+                kind: 'info',
+                title: 'Camera access is off',
+                text: 'You can choose from the gallery instead.',
+                action: { label: 'Settings', onPress: () => void platform.device.openSettings() },
+            });
+        }
+        return platform.photos.openGallery(maxCount);
+    }
+
+    async function importPhotos(sourceUris: string[], maxCount: number): Promise<LocalPhoto[]> {
+        const photos: LocalPhoto[] = [];
+        // One at a time, because a decoded camera picture takes tens of megabytes.
+        for (const sourceUri of sourceUris.slice(0, maxCount)) {
+            try {
+                photos.push(await files.importPhoto(sourceUri));
+            } catch (error) {
+                console.warn('Photo import failed', error);
+            }
+        }
+        if (photos.length < sourceUris.length) {
+            notices.showNotice({
+                kind: 'error',
+                title: `${formatCount(sourceUris.length - photos.length, 'photo')} could not be added`,
+                text:
+                    photos.length === maxCount
+                        ? `There was only room for ${maxCount}.`
+                        : 'The file may be damaged, or the phone may be full.',
+            });
+        }
+        return photos;
+    }
+
+    return {
+        async pickPhotos(request) {
+            if (request.maxCount < 1) return [];
+            store.setState({ openRequest: request });
+            try {
+                // This also stores the draft of the form, in case the system ends the app.
+                await cache.flushChanges();
+                return await importPhotos(await openPicker(request), request.maxCount);
+            } finally {
+                store.setState({ openRequest: null });
+            }
+        },
+        async recoverPendingPhotos() {
+            const { openRequest } = store.getState();
+            if (!openRequest) return;
+            store.setState({ openRequest: null });
+            const photos = await importPhotos(await platform.photos.takePendingUris(), openRequest.maxCount);
+            if (photos.length === 0) return;
+            store.setState({ recovery: { pickerKey: openRequest.pickerKey, photos } });
+        },
+        getRecoveredPhotos: () => store.getState().recovery?.photos ?? [],
+        takeRecoveredPhotos(pickerKey) {
+            const { recovery } = store.getState();
+            if (recovery?.pickerKey !== pickerKey) return [];
+            store.setState({ recovery: null });
+            return recovery.photos;
+        },
+    };
+}
