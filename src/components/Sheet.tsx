@@ -1,17 +1,13 @@
-import { type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { type ReactElement, type ReactNode, use, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 
-import {
-    BottomSheetBackdrop,
-    type BottomSheetBackdropProps,
-    BottomSheetModal,
-    BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useColors } from '@hooks/useColors';
-import { FLOATING_SHADOW, RADII, SPACING } from '@util/theme';
+import { SPACING } from '@util/theme';
+
+import { SHEET_HANDLE_HEIGHT, SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 
 interface SheetProps {
     /** Called when the user swipes the sheet away, taps the backdrop or presses Android's back button. */
@@ -20,7 +16,7 @@ interface SheetProps {
     hasBackdrop?: boolean;
     /** The largest share of the screen's height that the sheet takes. Longer content scrolls. */
     maxHeightRatio?: number;
-    /** Called with the distance from the sheet's top to the bottom of the window whenever the sheet comes to rest. */
+    /** Called with the distance from the sheet's top to the bottom of the window once the content is measured. */
     onHeightChange?(height: number): void;
     children: ReactNode;
 }
@@ -37,11 +33,17 @@ function OpenSheet({
     onHeightChange,
     children,
 }: SheetProps): ReactElement {
-    const colors = useColors();
     const insets = useSafeAreaInsets();
     const { height: windowHeight } = useWindowDimensions();
     const navigation = use(NavigationContext);
     const modalRef = useRef<BottomSheetModal>(null);
+    const [contentHeight, setContentHeight] = useState<number>();
+    const maxHeight = windowHeight * maxHeightRatio;
+    const reportHeight = useEffectEvent((height: number) => onHeightChange?.(height));
+
+    useEffect(() => {
+        if (contentHeight) reportHeight(Math.min(contentHeight + SHEET_HANDLE_HEIGHT, maxHeight));
+    }, [contentHeight, maxHeight]);
 
     useEffect(() => {
         const modal = modalRef.current;
@@ -66,31 +68,27 @@ function OpenSheet({
     return (
         <BottomSheetModal
             ref={modalRef}
+            // By default the whole content is one accessibility element, a slider named "Bottom Sheet".
             accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
             stackBehavior='push'
-            maxDynamicContentSize={windowHeight * maxHeightRatio}
-            backdropComponent={hasBackdrop ? Backdrop : undefined}
-            backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
-            handleIndicatorStyle={[styles.handle, { backgroundColor: colors.border }]}
-            onChange={(_, position) => onHeightChange?.(windowHeight - position)}
+            maxDynamicContentSize={maxHeight}
+            backdropComponent={hasBackdrop ? SheetBackdrop : undefined}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
             onDismiss={handleDismiss}
         >
-            <BottomSheetScrollView
-                keyboardShouldPersistTaps='handled'
-                contentContainerStyle={{ paddingBottom: insets.bottom + SPACING.m }}
-            >
-                {/* The content is rendered in a portal, outside its screen. */}
-                <NavigationContext value={navigation}>{children}</NavigationContext>
+            <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
+                <View
+                    style={{ paddingBottom: insets.bottom + SPACING.m }}
+                    onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+                    onAccessibilityEscape={onClose}
+                >
+                    {/* The content is rendered in a portal, outside its screen. */}
+                    <NavigationContext value={navigation}>{children}</NavigationContext>
+                </View>
             </BottomSheetScrollView>
         </BottomSheetModal>
     );
 }
-
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-    return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel='Dismiss' />;
-}
-
-const styles = StyleSheet.create({
-    background: { borderRadius: RADII.sheet, boxShadow: FLOATING_SHADOW },
-    handle: { width: 40, height: 5 },
-});

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@util/theme';
 
@@ -15,6 +15,12 @@ interface SheetHeaderProps {
 }
 
 export default function SheetHeader({ title, subtitle, leading, onClose }: SheetHeaderProps): ReactElement {
+    // A screen reader does not notice by itself that a sheet has opened.
+    const announceTitle = useEffectEvent(() => AccessibilityInfo.announceForAccessibility(title));
+    useEffect(() => {
+        announceTitle();
+    }, []);
+
     return (
         <View style={styles.header}>
             {leading}
