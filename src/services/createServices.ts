@@ -62,7 +62,7 @@ export function createServices(platform: AppPlatform): Services {
         tracks,
         account: createAccountService(core),
         chat: createChatService({ ...core, photos, notifications }),
-        farm: createFarmService(core),
+        farm: createFarmService({ ...core, friends }),
         map: createMapService({ ...core, team, location }),
         passkeys: createPasskeyService(core),
         recording: createRecordingService({ ...core, location, machines, tracks, notifications }),

@@ -10,10 +10,11 @@ import { createFakePhotoSource } from './photos';
 import { createFakeSecretStorage, createFakeStorage } from './storage';
 
 export function createFakePlatform<TestNetwork extends Network>(network: TestNetwork) {
+    const device = createFakeDevice();
     return {
         datePicker: createFakeDatePicker(),
-        device: createFakeDevice(),
-        location: createFakeLocationSource(),
+        device,
+        location: createFakeLocationSource(device),
         map: createFakeMapAdapter(),
         network,
         notifier: createFakeNotifier(),

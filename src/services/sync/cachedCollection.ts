@@ -30,11 +30,15 @@ export interface CachedCollection<Item> {
 
 interface CollectionOptions<Item> {
     name: Collection;
+    /** Distinguishes the stores of several lists that are refreshed under one name. */
+    storeName?: string;
     getId(record: Item): string;
     /** Requests one page. Pass headers on unchanged: they make the request conditional. */
     fetchPage(request: PageRequest): PendingResponse<{ items: Item[]; nextCursor?: string | null }>;
     /** If true, the list is empty for a user without a farm, and fetchPage is not called. */
     requiresFarm?: boolean;
+    /** While this returns false, the list is empty, and fetchPage is not called. */
+    isEnabled?(): boolean;
     /** Returns whether putRecord must ignore incoming, because replies and events can arrive out of order. */
     isOutdated?(incoming: Item, stored: Item): boolean;
 }
@@ -50,9 +54,9 @@ type Dependencies = Pick<CoreServices, 'cache' | 'sync' | 'profile'>;
 
 export function createCachedCollection<Item>(
     { cache, sync, profile }: Dependencies,
-    { name, getId, fetchPage, requiresFarm, isOutdated }: CollectionOptions<Item>,
+    { name, storeName = name, getId, fetchPage, requiresFarm, isEnabled, isOutdated }: CollectionOptions<Item>,
 ): CachedCollection<Item> {
-    const store = cache.createStore<CollectionState<Item>>(name, { recordsById: {}, isLoaded: false, pages: [] });
+    const store = cache.createStore<CollectionState<Item>>(storeName, { recordsById: {}, isLoaded: false, pages: [] });
     // A response may have been produced before these changes, so it must not undo them.
     const idsChangedDuringFetch = new Set<string>();
 
@@ -93,7 +97,7 @@ export function createCachedCollection<Item>(
         const records = new Map<string, Item>();
         const pages: PageVersion[] = [];
         idsChangedDuringFetch.clear();
-        let hasMorePages = farmId !== null || !requiresFarm;
+        let hasMorePages = (farmId !== null || !requiresFarm) && (isEnabled?.() ?? true);
         while (hasMorePages) {
             const page = await loadPage(farmId ?? '', pages, records);
             pages.push(page);
