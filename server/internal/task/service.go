@@ -2,18 +2,66 @@
 package task
 
 import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"headland/internal/api"
+	"headland/internal/event"
 	"headland/internal/feature"
-	"headland/internal/photo"
+	"headland/internal/pagination"
 	"headland/internal/push"
 )
 
-// Service implements the operations of this package.
+const defaultTaskPageSize = 50
+
+// Service implements the operations on tasks.
 type Service struct {
 	feature.Dependencies
-	photo.Owner
+	push *push.Service
 }
 
 // NewService returns the service.
-func NewService(dependencies feature.Dependencies, _ *push.Service) *Service {
-	return &Service{Dependencies: dependencies}
+func NewService(dependencies feature.Dependencies, pushService *push.Service) *Service {
+	return &Service{Dependencies: dependencies, push: pushService}
+}
+
+// GetTask returns a task that the caller can see.
+func (s *Service) GetTask(ctx context.Context, caller feature.Caller, id uuid.UUID) (api.Task, error) {
+	return getVisibleTask(ctx, s.Pool, caller, id)
+}
+
+// ListTasks returns one page of the tasks that the caller can see and that match params.Filter, newest first.
+func (s *Service) ListTasks(
+	ctx context.Context, caller feature.Caller, params api.ListTasksParams,
+) (api.TaskList, error) {
+	after, err := pagination.DecodeCursor[sortKey](params.Cursor)
+	if err != nil {
+		return api.TaskList{}, err
+	}
+	filter := getValueOrDefault(params.Filter, api.TaskFilterAll)
+	pageSize := getValueOrDefault(params.Limit, defaultTaskPageSize)
+	tasks, err := listTasks(ctx, s.Pool, caller.UserID, filter, after, pageSize+1)
+	if err != nil {
+		return api.TaskList{}, err
+	}
+	items, nextCursor, err := pagination.SplitPage(tasks, pageSize, getSortKey)
+	return api.TaskList{Items: items, NextCursor: nextCursor}, err
+}
+
+// TransferCreatedTasks makes the owner of each farm the creator of the tasks that userID created in it.
+func TransferCreatedTasks(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
+	ownerIDs, err := replaceCreatorWithOwner(ctx, tx, userID)
+	if err != nil || len(ownerIDs) == 0 {
+		return err
+	}
+	return event.PublishCollectionChange(ctx, tx, event.Audience{UserIDs: ownerIDs}, api.CollectionTasks)
+}
+
+func getValueOrDefault[T any](pointer *T, defaultValue T) T {
+	if pointer == nil {
+		return defaultValue
+	}
+	return *pointer
 }
