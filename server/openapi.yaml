@@ -1121,7 +1121,6 @@ components:
             changed fields, separated by commas. `reassigned`: the new assignee's id. `created`: empty.
         at: { type: string, format: date-time }
         assignee: { description: 'Only with `reassigned`; absent for a former member.', allOf: [{ $ref: '#/components/schemas/Person' }] }
-        photo: { description: 'Only with `photo`.', allOf: [{ $ref: '#/components/schemas/Photo' }] }
         task:
           description: Only in the reply to a create. The task in its current state.
           allOf: [{ $ref: '#/components/schemas/Task' }]
