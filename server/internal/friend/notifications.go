@@ -1,0 +1,38 @@
+package friend
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"headland/internal/api"
+	"headland/internal/push"
+)
+
+func (s *Service) notifyOfRequest(ctx context.Context, tx pgx.Tx, friendship api.Friendship, adminID uuid.UUID) error {
+	return s.push.EnqueueNotification(ctx, tx, push.Notification{
+		RecipientIDs: []uuid.UUID{friendship.ProviderUserID},
+		ActorID:      adminID,
+		FarmID:       friendship.FarmID,
+		Title:        "Friend request",
+		Body:         friendship.FarmName + " wants to add you as a service provider.",
+		Data:         map[string]string{"friendshipId": friendship.ID.String()},
+	})
+}
+
+func (s *Service) notifyOfAcceptance(ctx context.Context, tx pgx.Tx, friendship api.Friendship) error {
+	adminIDs, err := listAdminIDs(ctx, tx, friendship.FarmID)
+	if err != nil {
+		return err
+	}
+	return s.push.EnqueueNotification(ctx, tx, push.Notification{
+		RecipientIDs: adminIDs,
+		ActorID:      friendship.ProviderUserID,
+		FarmID:       friendship.FarmID,
+		Title:        "Friend request accepted",
+		Body:         fmt.Sprintf("%s is now a friend of %s.", friendship.Provider.DisplayName, friendship.FarmName),
+		Data:         map[string]string{"friendshipId": friendship.ID.String()},
+	})
+}

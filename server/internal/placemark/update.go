@@ -1,0 +1,85 @@
+package placemark
+
+import (
+	"context"
+	"reflect"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"headland/internal/api"
+	"headland/internal/apperror"
+	"headland/internal/feature"
+	"headland/internal/postgres"
+)
+
+// UpdatePlacemark applies an edit, unless the stored placemark was edited later.
+func (s *Service) UpdatePlacemark(
+	ctx context.Context, caller feature.Caller, id uuid.UUID, update api.PlacemarkUpdate,
+) (api.Placemark, error) {
+	return postgres.RunTransaction(ctx, s.Pool, func(tx pgx.Tx) (api.Placemark, error) {
+		stored, relation, err := lockForEdit(ctx, tx, id, caller.UserID)
+		if err != nil {
+			return api.Placemark{}, err
+		}
+		edited, err := applyUpdate(ctx, tx, stored, update)
+		if err != nil {
+			return api.Placemark{}, err
+		}
+		if edited.Visibility != stored.Visibility || !slices.Equal(edited.SharedFriendIds, stored.SharedFriendIds) {
+			if err := authorizeManagement(stored, caller.UserID, relation); err != nil {
+				return api.Placemark{}, err
+			}
+		}
+		editedAt := s.Clock.CapTime(&update.UpdatedAt)
+		if editedAt.Before(stored.UpdatedAt) {
+			return api.Placemark{}, apperror.NewConflict("edit_conflict",
+				"placemark %s was edited after updatedAt %s", id, editedAt.Format(time.RFC3339Nano))
+		}
+		if reflect.DeepEqual(edited, stored) {
+			stored.OverwroteChange = new(false)
+			return stored, nil
+		}
+		edited.UpdatedAt = editedAt
+		saved, err := saveEdit(ctx, tx, stored, edited)
+		saved.OverwroteChange = new(update.BaseUpdatedAt != nil && stored.UpdatedAt.After(*update.BaseUpdatedAt))
+		return saved, err
+	})
+}
+
+// applyUpdate returns placemark with the fields that are present in update, except UpdatedAt.
+func applyUpdate(
+	ctx context.Context, db postgres.Querier, placemark api.Placemark, update api.PlacemarkUpdate,
+) (api.Placemark, error) {
+	assignIfPresent(&placemark.Type, update.Type)
+	assignIfPresent(&placemark.Name, update.Name)
+	assignIfPresent(&placemark.Note, update.Note)
+	assignIfPresent(&placemark.Lat, update.Lat)
+	assignIfPresent(&placemark.Lng, update.Lng)
+	assignIfPresent(&placemark.Visibility, update.Visibility)
+	var err error
+	if placemark.Visibility == api.PlacemarkVisibilityFarm {
+		placemark.SharedFriendIds = []uuid.UUID{}
+	} else if update.SharedFriendIds != nil {
+		placemark.SharedFriendIds, err = filterAcceptedFriends(ctx, db, placemark.FarmID, *update.SharedFriendIds)
+	}
+	return placemark, err
+}
+
+func assignIfPresent[T any](field, value *T) {
+	if value != nil {
+		*field = *value
+	}
+}
+
+func saveEdit(ctx context.Context, tx pgx.Tx, stored, edited api.Placemark) (api.Placemark, error) {
+	if err := savePlacemark(ctx, tx, edited); err != nil {
+		return api.Placemark{}, err
+	}
+	if err := publishRevokedShares(ctx, tx, stored, edited); err != nil {
+		return api.Placemark{}, err
+	}
+	return publishPlacemark(ctx, tx, stored.ID)
+}
