@@ -33,7 +33,7 @@ func (s *Service) HandlePhotoChange(ctx context.Context, tx pgx.Tx, _ feature.Ca
 	}
 	placemark, err := publishPlacemark(ctx, tx, photo.OwnerID)
 	if err == nil && len(placemark.Photos) > maxPhotoCount {
-		return apperror.NewConflict("too_many_photos",
+		return apperror.NewConflict("photo_limit",
 			"placemark %s already has the maximum of %d photos", placemark.ID, maxPhotoCount)
 	}
 	return err

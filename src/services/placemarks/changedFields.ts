@@ -11,6 +11,6 @@ export function getChangedFields(base: PlacemarkFields, edited: PlacemarkFields)
         ...(name !== base.name && { name }),
         ...(note !== base.note && { note }),
         ...((lat !== base.lat || lng !== base.lng) && { lat, lng }),
-        ...((visibility !== base.visibility || !hasSameFriends) && { visibility, sharedFriendIds }),
+        ...(!hasSameFriends && { visibility, sharedFriendIds }),
     };
 }

@@ -4,11 +4,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Placemark } from '@api/schema';
 
 import type { CoreServices } from '../core/coreServices';
+import type { PhotoService } from '../photos/photoService';
 import { type CachedCollection, createCachedCollection } from '../sync/cachedCollection';
 import { getChangedFields } from './changedFields';
 import type { LocalPlacemark, PlacemarkFields } from './localPlacemark';
 import { applyPendingCommands } from './pendingPlacemarks';
 import { definePlacemarkCommands } from './placemarkCommands';
+import { createPlacemarkDrafts, type PlacemarkDrafts } from './placemarkDrafts';
+import { synchronizePhotos } from './placemarkPhotos';
 
 /** The placemarks that the user may see. Each change resolves once it is stored in the outbox. */
 export interface PlacemarkService {
@@ -16,6 +19,7 @@ export interface PlacemarkService {
     collection: CachedCollection<Placemark>;
     /** The collection with pending changes applied. Outbox items of other records do not change it. */
     store: StoreApi<{ placemarksById: Record<string, LocalPlacemark> }>;
+    drafts: PlacemarkDrafts;
     createPlacemark(id: string, fields: PlacemarkFields): Promise<void>;
     /** Sends the fields that differ from base, the version that the user saw. */
     editPlacemark(base: Placemark, fields: PlacemarkFields): Promise<void>;
@@ -23,7 +27,7 @@ export interface PlacemarkService {
     deletePlacemark(placemark: Placemark): Promise<void>;
 }
 
-export function createPlacemarkService<Dependencies extends CoreServices>(core: Dependencies): PlacemarkService {
+export function createPlacemarkService(core: CoreServices & { photos: PhotoService }): PlacemarkService {
     const { api, clock, outbox, profile, socket } = core;
     const collection = createCachedCollection<Placemark>(core, {
         name: 'placemarks',
@@ -42,12 +46,14 @@ export function createPlacemarkService<Dependencies extends CoreServices>(core: 
 
     collection.store.subscribe(updateStore);
     outbox.store.subscribe(updateStore);
+    synchronizePhotos(core, collection);
     socket.addEventListener('placemark:changed', collection.putRecord);
     socket.addEventListener('placemark:removed', ({ id }) => collection.removeRecord(id));
 
     return {
         collection,
         store,
+        drafts: createPlacemarkDrafts(core),
         async createPlacemark(id, fields) {
             const { user, farm } = profile.store.getState().me ?? {};
             if (!user || !farm) throw new Error(`Cannot create placemark ${id} without a farm`);
