@@ -54,7 +54,7 @@ func NewSet(
 		Placemark: placemark.NewService(dependencies),
 		Push:      pushService,
 		Task:      task.NewService(dependencies, pushService),
-		Track:     track.NewService(dependencies, pushService),
+		Track:     track.NewService(dependencies),
 	}
 	var err error
 	if set.Passkey, err = passkey.NewService(dependencies, cfg); err != nil {

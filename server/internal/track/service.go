@@ -12,7 +12,6 @@ import (
 	"headland/internal/farm"
 	"headland/internal/feature"
 	"headland/internal/pagination"
-	"headland/internal/push"
 )
 
 // CloseInactiveSessionsJob names the periodic job that ends sessions without a point for two hours.
@@ -31,7 +30,7 @@ type sortKey struct {
 }
 
 // NewService returns the service and schedules its periodic job.
-func NewService(dependencies feature.Dependencies, _ *push.Service) *Service {
+func NewService(dependencies feature.Dependencies) *Service {
 	service := &Service{Dependencies: dependencies}
 	service.Jobs.AddPeriodicJob(CloseInactiveSessionsJob, time.Minute, service.closeInactiveSessions)
 	return service

@@ -18,7 +18,8 @@ export interface MachineService {
     collection: CachedCollection<Machine>;
     /** Resolves to the new machine's id once the change is stored. */
     createMachine(fields: MachineFields): Promise<string>;
-    updateMachine(machine: Machine, changes: Partial<MachineFields & Pick<Machine, 'archived'>>): Promise<void>;
+    /** Sends those of fields that differ from machine, which is the version that the user saw. */
+    updateMachine(machine: Machine, fields: Partial<MachineFields & Pick<Machine, 'archived'>>): Promise<void>;
     isMachineItem(item: OutboxItem): boolean;
     /** Returns machines with items applied, ordered by name. */
     applyPendingChanges(machines: Machine[], items: OutboxItem[]): MachineView[];
@@ -82,9 +83,12 @@ export function createMachineService(core: CoreServices): MachineService {
             await createCommand.enqueueItem(payload, { recordId: id, createsRecord: true });
             return id;
         },
-        async updateMachine({ id, name, updatedAt }, changes) {
-            const update = { ...changes, updatedAt: clock.getTimestamp(), baseUpdatedAt: updatedAt };
-            await updateCommand.enqueueItem({ id, name: changes.name ?? name, update }, { recordId: id });
+        async updateMachine(machine, fields) {
+            const changes = Object.entries(fields).filter(([key, value]) => machine[key as keyof Machine] !== value);
+            if (changes.length === 0) return;
+            const { id, name, updatedAt: baseUpdatedAt } = { ...machine, ...fields };
+            const update = { ...Object.fromEntries(changes), updatedAt: clock.getTimestamp(), baseUpdatedAt };
+            await updateCommand.enqueueItem({ id, name, update }, { recordId: id });
         },
         isMachineItem: (item) => [createCommand, updateCommand].some((command) => command.matchesItem(item)),
         applyPendingChanges(machines, items) {

@@ -1,9 +1,154 @@
+import { Mutex } from 'async-mutex';
+
+import { describeError } from '@api/errors';
+import type { LocationReading } from '@platform/location';
+
 import type { CoreServices } from '../core/coreServices';
+import type { LocationService } from '../location/locationService';
+import type { MachineService } from '../machines/machineService';
+import type { NotificationService } from '../notifications/notificationService';
+import type { TrackService } from '../tracks/trackService';
+import { bindDeviceSettings } from './deviceSettings';
+import { createRecorder } from './recorder';
+import { createRecording, getLastActivityMs, getRecordedChunks, isInactiveAt, type Recording } from './recording';
+import { createRecordingRepository, type RecordingRepository } from './recordingRepository';
+import { createSessionUploader, type SessionUploader, START_CONFLICT_TEXTS } from './sessionUploader';
 
-export type RecordingService = object;
+/** Records the user's own machine session, with or without a connection. */
+export interface RecordingService extends Pick<SessionUploader, 'getUnsentSessions'> {
+    store: RecordingRepository['store'];
+    /** Sharing must be on. Rejects with a code of START_CONFLICT_TEXTS if the server is reachable and refuses. */
+    startRecording(machineId: string): Promise<void>;
+    stopRecording(): Promise<void>;
+}
 
-export function createRecordingService<Dependencies extends CoreServices>(
-    _dependencies: Dependencies,
-): RecordingService {
-    return {};
+interface Dependencies extends CoreServices {
+    location: LocationService;
+    machines: MachineService;
+    notifications: NotificationService;
+    tracks: TrackService;
+}
+
+const ALERT_DURATION_MS = 10_000;
+
+export function createRecordingService(dependencies: Dependencies): RecordingService {
+    const { clock, lifecycle, location, notices, notifications, platform, profile, tracks } = dependencies;
+    const repository = createRecordingRepository(platform.storage);
+    const uploader = createSessionUploader({ ...dependencies, onStartConflict: handleStartConflict });
+    const recorder = createRecorder(repository, uploader);
+    const mutex = new Mutex();
+    let isStorageFailing = false;
+
+    const isSharingOn = (): boolean => location.sharingStore.getState().isSharingOn;
+
+    /** Runs operation after all earlier ones, if there is a recording by then. */
+    function lockRecording(operation: (recording: Recording) => Promise<void>): Promise<void> {
+        return mutex.runExclusive(async () => {
+            const recording = repository.getRecording();
+            if (recording) await operation(recording);
+        });
+    }
+
+    async function alertDriver({ session }: Recording, title: string, text: string): Promise<void> {
+        if (platform.device.isInForeground()) {
+            notices.showNotice({ kind: 'info', title, text, durationMs: ALERT_DURATION_MS });
+        } else {
+            await notifications.showNotification({ id: session.id, title, body: text });
+        }
+    }
+
+    async function finishRecording(recording: Recording, endedAtMs: number): Promise<void> {
+        await recorder.finishRecording(recording, endedAtMs);
+        await tracks.lines.putChunks(recording.session.id, getRecordedChunks(recording));
+    }
+
+    function finishNow(recording: Recording): Promise<void> {
+        const nowMs = clock.getNowMs();
+        return finishRecording(recording, isInactiveAt(recording, nowMs) ? getLastActivityMs(recording) : nowMs);
+    }
+
+    async function finishInactive(recording: Recording): Promise<void> {
+        await finishRecording(recording, getLastActivityMs(recording));
+        await alertDriver(recording, 'Recording stopped', 'There was no position for 2 hours. Your track is saved.');
+    }
+
+    async function finishWithoutSharing(recording: Recording): Promise<void> {
+        await finishNow(recording);
+        await alertDriver(recording, 'Recording stopped', 'Location sharing is off. Your track is saved.');
+    }
+
+    async function recordReadings(recording: Recording, readings: LocationReading[]): Promise<void> {
+        try {
+            if ((await recorder.recordReadings(recording, readings)) === 'inactive') {
+                await finishInactive(repository.getRecording() ?? recording);
+            }
+            isStorageFailing = false;
+        } catch (error) {
+            if (isStorageFailing) return;
+            isStorageFailing = true;
+            console.warn('Track points were not stored', error);
+            await alertDriver(recording, 'Your track is not being saved', 'Free some storage space on this phone.');
+        }
+    }
+
+    /** Ends a recording that became invalid while the app was not running. */
+    async function validateRecording(recording: Recording): Promise<void> {
+        const { driverId, farmId } = recording.session;
+        if (driverId !== profile.getUserId() || farmId !== profile.getFarmId()) await repository.removeRecording();
+        else if (isInactiveAt(recording, clock.getNowMs())) await finishInactive(recording);
+        else if (!isSharingOn()) await finishWithoutSharing(recording);
+    }
+
+    /** Recording continues after an automatic close, which only means that the server received no points. */
+    async function applyServerState(recording: Recording): Promise<void> {
+        const session = tracks.getSession(recording.session.id);
+        if (session?.state === 'ended' && session.endReason !== 'inactivity') {
+            await recorder.finishRecording(recording, clock.getNowMs());
+            const cause = session.endReason === 'admin' ? 'An admin ended it' : 'It was ended on another phone';
+            await alertDriver(recording, 'Recording stopped', `${cause}. Your track up to then is saved.`);
+        } else if (session && recording.status !== 'confirmed') {
+            await repository.saveRecording({ ...recording, status: 'confirmed' });
+        }
+    }
+
+    function handleStartConflict(sessionId: string, error: unknown): Promise<void> {
+        return lockRecording(async (recording) => {
+            if (recording.session.id !== sessionId || recording.status === 'conflict') return;
+            await repository.saveRecording({ ...recording, status: 'conflict' });
+            const title = describeError(error, START_CONFLICT_TEXTS);
+            await alertDriver(recording, title, 'Recording goes on. Your track is sent when you stop.');
+        });
+    }
+
+    async function startRecording(machineId: string): Promise<void> {
+        const [driverId, farmId] = [profile.getUserId(), profile.getFarmId()];
+        if (!driverId || !farmId || !isSharingOn()) throw new Error('Recording requires a farm and location sharing');
+        if (repository.getRecording()) throw new Error('A recording is already in progress');
+        const id = platform.device.generateId();
+        const session = { id, farmId, machineId, driverId, startedAt: clock.getTimestamp() };
+        const clockOffsetMs = clock.getOffsetMs();
+        const isConfirmed = await uploader.requestStart(session);
+        if (!isConfirmed) await uploader.enqueueStart(session);
+        await repository.saveRecording(
+            createRecording(session, isConfirmed ? 'confirmed' : 'unconfirmed', clockOffsetMs),
+        );
+    }
+
+    bindDeviceSettings(repository.store, location, platform.device);
+    location.addReadingsListener((readings) => lockRecording((recording) => recordReadings(recording, readings)));
+    location.addSharingEndListener(() => lockRecording(finishWithoutSharing));
+    tracks.currentSessions.store.subscribe(() =>
+        lockRecording(applyServerState).catch((error: unknown) => console.warn('Recording update failed', error)),
+    );
+    lifecycle.restored.addListener(() => mutex.runExclusive(repository.restoreRecording));
+    lifecycle.enteredForeground.addListener(() => lockRecording(validateRecording));
+    lifecycle.sessionEnding.addListener(() => lockRecording(repository.removeRecording));
+    lifecycle.membershipEnding.addListener(() => lockRecording(repository.removeRecording));
+
+    return {
+        store: repository.store,
+        getUnsentSessions: uploader.getUnsentSessions,
+        startRecording: (machineId) => mutex.runExclusive(() => startRecording(machineId)),
+        stopRecording: () => lockRecording(finishNow),
+    };
 }
