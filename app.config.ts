@@ -1,9 +1,45 @@
-import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
 
 const BRAND_COLOR = '#125A35';
 const APPLICATION_ID = 'app.headland.mobile';
+const LOGO_PATH = './assets/images/icon-foreground.png';
+const NOTIFICATION_ICON_PATH = './assets/images/notification-icon.png';
+// Android's default of 6 MB is too small for the cache of a large farm and a day of unsent track points.
+const ASYNC_STORAGE_SIZE_MB = 100;
 
-const config: ExpoConfig = {
+const {
+    APP_VARIANT,
+    EXPO_PUBLIC_SERVER_URL = '',
+    EXPO_PUBLIC_GOOGLE_MAPS_IOS_API_KEY,
+    EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY,
+} = process.env;
+
+/** null unless the server's address is https, which passkeys and release builds require. */
+const httpsHostname = EXPO_PUBLIC_SERVER_URL.startsWith('https://') ? new URL(EXPO_PUBLIC_SERVER_URL).hostname : null;
+
+function validateReleaseSettings(): void {
+    if (!httpsHostname) {
+        throw new Error(`A release build requires an https EXPO_PUBLIC_SERVER_URL, not "${EXPO_PUBLIC_SERVER_URL}"`);
+    }
+    const mapsKeys = { EXPO_PUBLIC_GOOGLE_MAPS_IOS_API_KEY, EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY };
+    for (const [name, value] of Object.entries(mapsKeys)) {
+        if (!value) throw new Error(`A release build requires ${name}`);
+    }
+}
+
+const withAsyncStorageSize: ConfigPlugin = (expoConfig) =>
+    withGradleProperties(expoConfig, (gradleConfig) => ({
+        ...gradleConfig,
+        modResults: AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+            gradleConfig.modResults,
+            'AsyncStorage_db_size_in_MB',
+            String(ASYNC_STORAGE_SIZE_MB),
+        ),
+    }));
+
+if (APP_VARIANT === 'release') validateReleaseSettings();
+
+export default withAsyncStorageSize({
     name: 'Headland',
     slug: 'headland',
     scheme: 'headland',
@@ -11,21 +47,67 @@ const config: ExpoConfig = {
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
+    primaryColor: BRAND_COLOR,
     icon: './assets/images/icon.png',
-    ios: { bundleIdentifier: APPLICATION_ID },
+    ios: {
+        bundleIdentifier: APPLICATION_ID,
+        associatedDomains: httpsHostname ? [`webcredentials:${httpsHostname}`] : undefined,
+        config: { usesNonExemptEncryption: false },
+    },
     android: {
         package: APPLICATION_ID,
-        adaptiveIcon: { foregroundImage: './assets/images/icon-foreground.png', backgroundColor: BRAND_COLOR },
+        adaptiveIcon: {
+            foregroundImage: LOGO_PATH,
+            monochromeImage: './assets/images/icon-monochrome.png',
+            backgroundColor: BRAND_COLOR,
+        },
+        // The cache holds teammates' positions and messages.
+        allowBackup: false,
+        // expo-task-manager delivers readings as persisted jobs, and does not declare their permission.
+        permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+        blockedPermissions: [
+            'android.permission.READ_EXTERNAL_STORAGE',
+            'android.permission.SYSTEM_ALERT_WINDOW',
+            'com.google.android.c2dm.permission.RECEIVE',
+        ],
     },
     plugins: [
         [
-            'expo-splash-screen',
-            { image: './assets/images/icon-foreground.png', imageWidth: 220, backgroundColor: BRAND_COLOR },
+            'react-native-maps',
+            {
+                iosGoogleMapsApiKey: EXPO_PUBLIC_GOOGLE_MAPS_IOS_API_KEY,
+                androidGoogleMapsApiKey: EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY,
+            },
         ],
+        [
+            'expo-location',
+            {
+                locationWhenInUsePermission:
+                    'Headland shows where you are on the farm map. Your team sees it only while sharing is on.',
+                locationAlwaysAndWhenInUsePermission:
+                    'While sharing is on, Headland keeps your team up to date and records machine tracks with the app closed.',
+                locationAlwaysPermission: false,
+                motionUsagePermission: false,
+                isIosBackgroundLocationEnabled: true,
+                isAndroidBackgroundLocationEnabled: true,
+                isAndroidForegroundServiceEnabled: true,
+                androidForegroundServiceIcon: NOTIFICATION_ICON_PATH,
+            },
+        ],
+        [
+            'expo-image-picker',
+            {
+                cameraPermission: 'Headland uses the camera for photos of placemarks, tasks and messages.',
+                photosPermission: 'Headland adds the photos you choose to placemarks, tasks and messages.',
+                microphonePermission: false,
+            },
+        ],
+        ['expo-notifications', { icon: NOTIFICATION_ICON_PATH, color: BRAND_COLOR }],
+        ['expo-splash-screen', { image: LOGO_PATH, imageWidth: 220, backgroundColor: BRAND_COLOR }],
         ['expo-secure-store', { faceIDPermission: false }],
+        'expo-background-task',
         'expo-font',
         'expo-image',
+        '@react-native-community/datetimepicker',
     ],
-};
-
-export default config;
+});
