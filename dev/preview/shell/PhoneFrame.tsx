@@ -1,0 +1,37 @@
+import './phoneFrame.css';
+
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+interface PhoneFrameProps {
+    onLoad(appWindow: Window): void;
+    /** Drawn over the app. */
+    children: ReactNode;
+}
+
+const HEIGHT_WITH_MARGINS = 900;
+
+export default function PhoneFrame({ onLoad, children }: PhoneFrameProps): ReactElement {
+    const scale = Math.min(1, useWindowDimensions().height / HEIGHT_WITH_MARGINS);
+
+    function handleLoad({ contentWindow }: HTMLIFrameElement): void {
+        if (!contentWindow) return;
+        contentWindow.document.body.classList.add('framed-app');
+        onLoad(contentWindow);
+    }
+
+    return (
+        <div className='phone' style={{ scale }}>
+            <div className='phone-screen'>
+                <iframe
+                    title='Headland'
+                    src={window.location.href}
+                    width={390}
+                    height={844}
+                    onLoad={(event) => handleLoad(event.currentTarget)}
+                />
+                {children}
+            </div>
+        </div>
+    );
+}

@@ -1,0 +1,18 @@
+import { expect } from '@playwright/test';
+
+import { createTeam } from '@test/support/accounts';
+
+import { getButton, test } from './support/fixtures';
+
+const DESKTOP = { viewport: { width: 1280, height: 800 } };
+
+test("the preview's panel controls the framed app, also after a restart", async ({ openPhone }) => {
+    const page = await openPhone((await createTeam()).anna, DESKTOP);
+    const app = page.frameLocator('iframe');
+    await Promise.all([page.waitForEvent('framenavigated'), getButton(page, 'Restart app').click()]);
+    await expect(app.getByRole('tab', { name: 'Map' })).toBeVisible();
+
+    await getButton(page, 'Denied').click();
+
+    await expect(app.getByText('Location access is off')).toBeVisible();
+});
