@@ -1,5 +1,40 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-export default function SharingNotice(_props: { onPress(): void }): ReactElement | null {
-    return null;
+import { useColors } from '@hooks/useColors';
+import { useSharingStatus } from '@hooks/useSharingStatus';
+import { SPACING, TONES } from '@util/theme';
+
+import AppText from './AppText';
+import Icon from './Icon';
+import { LOCATION_PROBLEM_TEXTS } from './locationProblemTexts';
+import Touchable from './Touchable';
+
+/** The strip below a screen while sharing is on. */
+export default function SharingNotice({ onPress }: { onPress(): void }): ReactElement | null {
+    const colors = useColors();
+    const { isSharingOn, isInterrupted, problem } = useSharingStatus();
+    if (!isSharingOn) return null;
+
+    // Each screen reports a missing connection itself.
+    const warning = isInterrupted && problem && problem !== 'offline' ? LOCATION_PROBLEM_TEXTS[problem] : null;
+    const { foreground, background } = TONES[warning ? 'warning' : 'primary'];
+    return (
+        <Touchable
+            accessibilityHint='Opens the map'
+            onPress={onPress}
+            style={[styles.notice, { backgroundColor: colors[background] }]}
+        >
+            <Icon source={warning?.icon ?? 'navigate'} color={colors[foreground]} size={18} />
+            <AppText variant='label' weight='semibold' color={foreground} numberOfLines={2} style={styles.text}>
+                {warning ? `Sharing paused · ${warning.title}` : 'Sharing your location'}
+            </AppText>
+            <Icon source='chevron-forward' color={colors[foreground]} size={18} />
+        </Touchable>
+    );
 }
+
+const styles = StyleSheet.create({
+    notice: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s, paddingHorizontal: SPACING.l },
+    text: { flex: 1 },
+});

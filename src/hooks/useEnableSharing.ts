@@ -5,7 +5,7 @@ import { useServices } from './useServices';
 
 /** Returns a function that explains sharing, asks for its permissions and turns it on. It resolves to its success. */
 export function useEnableSharing(): () => Promise<boolean> {
-    const { location } = useServices();
+    const { location, notices, notifications, platform } = useServices();
     const { farm } = useMe();
     const { access, requestAccess } = useLocationAccess();
     const requestConfirmation = useConfirmation();
@@ -22,6 +22,17 @@ export function useEnableSharing(): () => Promise<boolean> {
         });
     }
 
+    /** Without this permission, Android hides the notice of the tracking service. Sharing works nevertheless. */
+    async function requestNotificationPermission(): Promise<void> {
+        if (await notifications.requestPermission()) return;
+        notices.showNotice({
+            kind: 'info',
+            title: 'Notifications are off',
+            text: 'Your phone may not show that you are sharing.',
+            action: { label: 'Settings', onPress: platform.device.openSettings },
+        });
+    }
+
     return async () => {
         if (!farm) return false;
         const { hasSharedBefore } = location.sharingStore.getState();
@@ -29,6 +40,7 @@ export function useEnableSharing(): () => Promise<boolean> {
         if (needsExplanation && !(await explainSharing(farm.name))) return false;
         if (!(await requestAccess())) return false;
         await location.requestBackgroundAccess();
+        await requestNotificationPermission();
         await location.enableSharing();
         return true;
     };

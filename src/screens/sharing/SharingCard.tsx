@@ -53,6 +53,13 @@ export default function SharingCard(): ReactElement | null {
 
 const styles = StyleSheet.create({
     card: { padding: 0 },
-    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.m, padding: SPACING.m },
+    row: {
+        minHeight: 60,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACING.m,
+        paddingHorizontal: SPACING.m,
+        paddingVertical: SPACING.s,
+    },
     texts: { flex: 1 },
 });

@@ -45,7 +45,7 @@ interface Dependencies extends CoreServices {
 }
 
 export function createLocationService(dependencies: Dependencies): LocationService {
-    const { platform, lifecycle, outbox, runtime } = dependencies;
+    const { platform, lifecycle, notifications, outbox, runtime } = dependencies;
     const accessMonitor = createAccessMonitor(dependencies);
     const positionMonitor = createPositionMonitor();
     const sharing = createSharing({ ...dependencies, onSwitchChange: handleSwitchChange });
@@ -86,7 +86,8 @@ export function createLocationService(dependencies: Dependencies): LocationServi
 
     /** A stationary iPhone can stop delivering, and Android's quick settings disable the services without any event. */
     async function requestMissingReading(): Promise<void> {
-        if (!canReadPosition(await accessMonitor.refreshAccess())) return;
+        const access = await accessMonitor.refreshAccess();
+        if (!canReadPosition(access) || !(access.isBackgroundAllowed || platform.device.isInForeground())) return;
         if (!positionMonitor.getRecentPosition()) positionMonitor.store.setState({ hasWeakSignal: true });
         const reading = await platform.location.getCurrentReading();
         if (reading) await handleReadings([reading]);
@@ -94,7 +95,7 @@ export function createLocationService(dependencies: Dependencies): LocationServi
 
     platform.location.defineTrackingTask(async (readings) => {
         await runtime.restoreState();
-        if (isSharingOn()) await Promise.all([handleReadings(readings)]);
+        if (isSharingOn()) await Promise.all([handleReadings(readings), notifications.fetchIfDue()]);
         else await tracker.restartTracking();
     });
     accessMonitor.store.subscribe(({ access }) => {
@@ -102,7 +103,7 @@ export function createLocationService(dependencies: Dependencies): LocationServi
         void tracker.applyTarget();
     });
     lifecycle.enteredForeground.addListener(async () => {
-        if (!positionMonitor.getRecentPosition()) positionMonitor.clearPosition();
+        positionMonitor.clearStalePosition();
         if (isSharingOn()) watchdog.resetTimer();
         await accessMonitor.refreshAccess();
         await tracker.restartTracking();
@@ -126,6 +127,7 @@ export function createLocationService(dependencies: Dependencies): LocationServi
         },
         disableSharing: () => sharing.setSwitch(false),
         watchPosition() {
+            if (watcherCount === 0 && !isSharingOn()) positionMonitor.clearStalePosition();
             watcherCount += 1;
             void tracker.applyTarget();
             return () => {

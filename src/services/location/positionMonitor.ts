@@ -19,6 +19,7 @@ export interface PositionMonitor {
     /** Returns null if the position is too old to say where the phone is now. */
     getRecentPosition(): LocationReading | null;
     clearPosition(): void;
+    clearStalePosition(): void;
 }
 
 const MAX_POSITION_AGE_MS = 60_000;
@@ -27,8 +28,19 @@ export function createPositionMonitor(): PositionMonitor {
     const store = createStore<PositionState>(() => ({ position: null, hasWeakSignal: false }));
     let latestReading: LocationReading | null = null;
 
+    function getRecentPosition(): LocationReading | null {
+        const { position } = store.getState();
+        return position && Date.now() - position.timestampMs <= MAX_POSITION_AGE_MS ? position : null;
+    }
+
+    function clearPosition(): void {
+        store.setState(store.getInitialState());
+    }
+
     return {
         store,
+        getRecentPosition,
+        clearPosition,
         acceptReadings(readings) {
             const newReadings = selectNewReadings(readings, discardFutureReading(latestReading, Date.now()));
             const position = newReadings.reduce(selectPosition, store.getState().position);
@@ -38,10 +50,8 @@ export function createPositionMonitor(): PositionMonitor {
             }
             return newReadings;
         },
-        getRecentPosition() {
-            const { position } = store.getState();
-            return position && Date.now() - position.timestampMs <= MAX_POSITION_AGE_MS ? position : null;
+        clearStalePosition() {
+            if (!getRecentPosition()) clearPosition();
         },
-        clearPosition: () => store.setState(store.getInitialState()),
     };
 }

@@ -4,6 +4,7 @@ import type { LocationReading } from '@platform/location';
 import { createEmitter, type Emitter } from '@util/emitter';
 
 import type { CoreServices } from '../core/coreServices';
+import type { NotificationService } from '../notifications/notificationService';
 import type { TeamService } from '../team/teamService';
 import { discardFutureReading, isFixDue } from './readings';
 import { createSharingSender } from './sharingSender';
@@ -21,11 +22,12 @@ export interface Sharing {
 
 interface Dependencies extends CoreServices {
     team: TeamService;
+    notifications: NotificationService;
     onSwitchChange(): Promise<void>;
 }
 
 export function createSharing(dependencies: Dependencies): Sharing {
-    const { cache, credentials, lifecycle, notices, profile, sync, team, onSwitchChange } = dependencies;
+    const { cache, credentials, lifecycle, notifications, profile, sync, team, onSwitchChange } = dependencies;
     const store = cache.createStore('sharing', INITIAL_SHARING_STATE);
     const sender = createSharingSender({ ...dependencies, store, onRefusal: handleRefusal });
     const ended = createEmitter();
@@ -43,10 +45,10 @@ export function createSharing(dependencies: Dependencies): Sharing {
     async function handleRefusal(): Promise<void> {
         await Promise.all([stopLocally(), ended.emitEvent(), sync.refreshCollection('me')]);
         if (!profile.getFarmId()) return;
-        notices.showNotice({
-            kind: 'info',
+        await notifications.showNotification({
+            id: 'sharing-refusal',
             title: 'This phone stopped sharing',
-            text: 'Location sharing was changed on your other phone.',
+            body: 'Location sharing was changed on your other phone.',
         });
     }
 
