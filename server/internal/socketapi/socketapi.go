@@ -18,6 +18,9 @@ func NewHandlers(serviceSet services.Set) map[string]realtime.Handler {
 	h := handler{Set: serviceSet}
 	return map[string]realtime.Handler{
 		"location:update": realtime.NewHandler(h.updateLocation),
+		"join":            realtime.NewHandler(h.joinConversations),
+		"message:send":    realtime.NewHandler(h.sendMessage),
+		"read":            realtime.NewHandler(h.markRead),
 	}
 }
 
