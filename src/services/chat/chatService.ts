@@ -1,7 +1,65 @@
+import type { Conversation, Message } from '@api/schema';
+import type { Unsubscribe } from '@util/emitter';
+
 import type { CoreServices } from '../core/coreServices';
+import type { NotificationService } from '../notifications/notificationService';
+import type { PhotoService } from '../photos/photoService';
+import type { CachedCollection } from '../sync/cachedCollection';
+import { activateConversation, type UnreadBoundary } from './activeConversation';
+import { createConversationList } from './conversationList';
+import { createDrafts, type Drafts } from './drafts';
+import { createMessageCache, type MessageCache } from './messageCache';
+import { createMessageHistory, type MessageHistory } from './messageHistory';
+import { createMessageSender, type SendMessage } from './messageSender';
+import { createReadMarkers, type ReadMarkers } from './readMarkers';
 
-export type ChatService = object;
+export interface ChatService extends MessageHistory {
+    conversations: CachedCollection<Conversation>;
+    messages: Pick<MessageCache, 'store' | 'getMessages' | 'retainConversation'>;
+    readMarkerStore: ReadMarkers['store'];
+    drafts: Drafts;
+    sendMessage: SendMessage;
+    /** Until the returned function is called, the conversation's messages are marked read and do not notify. */
+    activateConversation(conversationId: string, onBoundaryChange?: (boundary: UnreadBoundary) => void): Unsubscribe;
+}
 
-export function createChatService<Dependencies extends CoreServices>(_dependencies: Dependencies): ChatService {
-    return {};
+interface Dependencies extends CoreServices {
+    notifications: NotificationService;
+    photos: PhotoService;
+}
+
+export function createChatService(dependencies: Dependencies): ChatService {
+    const { cache, photos, socket } = dependencies;
+    const conversations = createConversationList(dependencies);
+    const readMarkers = createReadMarkers(dependencies, conversations);
+    const messageCache = createMessageCache(cache);
+    const sendMessage = createMessageSender(dependencies, conversations, storeNewMessage);
+
+    function storeNewMessage(message: Message): void {
+        conversations.applyMessage(message);
+        messageCache.addMessages(message.conversationId, [message]);
+    }
+
+    function storePhoto({ id, photo }: Pick<Message, 'id' | 'photo'>): void {
+        const cachedMessages = Object.values(messageCache.store.getState().messagesByConversationId).flat();
+        const message = cachedMessages.find((candidate) => candidate.id === id);
+        if (message) messageCache.addMessages(message.conversationId, [{ ...message, photo }]);
+    }
+
+    socket.addEventListener('message:new', storeNewMessage);
+    socket.addEventListener('message:changed', storePhoto);
+    photos.addChangeListener(async ({ ownerType, ownerId, photo }) => {
+        if (ownerType === 'message') storePhoto({ id: ownerId, photo });
+    });
+
+    return {
+        ...createMessageHistory(dependencies, conversations, messageCache),
+        conversations: conversations.collection,
+        messages: messageCache,
+        readMarkerStore: readMarkers.store,
+        drafts: createDrafts(cache, photos, sendMessage),
+        sendMessage,
+        activateConversation: (conversationId, onBoundaryChange) =>
+            activateConversation({ ...dependencies, messageCache, readMarkers }, conversationId, onBoundaryChange),
+    };
 }
