@@ -46,8 +46,30 @@ paths:
           description: The stored message.
           content: { application/json: { schema: { $ref: '#/components/schemas/Message' } } }
         default: { $ref: '#/components/responses/Error' }
+  /chat-contacts:
+    get:
+      operationId: listChatContacts
+      summary: Lists the users with whom the caller can open a direct conversation, once for each farm that links them.
+      responses:
+        '200':
+          description: The contacts.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ChatContactList' } } }
+        default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
+    ChatContact:
+      type: object
+      required: [person, farmId, farmName, relation]
+      properties:
+        person: { $ref: '#/components/schemas/Person' }
+        farmId: { type: string, format: uuid }
+        farmName: { type: string }
+        relation: { type: string, enum: [admin, member, friend], description: What the person is to that farm. }
+    ChatContactList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ChatContact' } }
     ConversationKind: { type: string, enum: [farmGroup, direct] }
     Conversation:
       type: object

@@ -15,6 +15,8 @@ interface ComposerProps {
     placeholder: string;
     text: string;
     textSchema: z.ZodString;
+    /** Allows sending without text, if textSchema accepts an empty string. */
+    hasAttachment?: boolean;
     onChangeText(text: string): void;
     /** Receives the trimmed, valid text. */
     onSend(text: string): void;
@@ -23,16 +25,11 @@ interface ComposerProps {
 }
 
 /** The input row of a conversation or comment thread. It grows with its text. */
-export default function Composer({
-    placeholder,
-    text,
-    textSchema,
-    onChangeText,
-    onSend,
-    children,
-}: ComposerProps): ReactElement {
+export default function Composer(props: ComposerProps): ReactElement {
+    const { placeholder, text, textSchema, hasAttachment, onChangeText, onSend, children } = props;
     const colors = useColors();
     const { data: validText, error } = textSchema.safeParse(text);
+    const canSend = validText !== undefined && (validText !== '' || hasAttachment === true);
     return (
         <View style={styles.composer}>
             {text.trim() !== '' && <FieldError text={error?.issues[0]?.message} />}
@@ -57,8 +54,8 @@ export default function Composer({
                     icon='arrow-up'
                     label='Send'
                     variant='primary'
-                    isDisabled={!validText}
-                    onPress={() => validText && onSend(validText)}
+                    isDisabled={!canSend}
+                    onPress={() => canSend && onSend(validText)}
                 />
             </View>
         </View>

@@ -1,3 +1,12 @@
+import { useStore } from 'zustand';
+
+import { getUnreadCount } from '@services/chat/readMarkers';
+
+import { useRecords } from './useCollection';
+import { useServices } from './useServices';
+
 export function useUnreadMessageCount(): number {
-    return 0;
+    const { conversations, readMarkerStore } = useServices().chat;
+    const { readSeqs } = useStore(readMarkerStore);
+    return useRecords(conversations).reduce((total, conversation) => total + getUnreadCount(conversation, readSeqs), 0);
 }

@@ -94,3 +94,28 @@ func TestFriendsConversationCarriesTheFarmsName(t *testing.T) {
 
 	assert.Equal(t, "North Field", conversation.FarmName)
 }
+
+func listContactNames(client *Client) []string {
+	var names []string
+	for _, contact := range DecodeItems[api.ChatContact](client.Get("/chat-contacts")) {
+		names = append(names, contact.Person.DisplayName)
+	}
+	return names
+}
+
+func TestContactsOfMemberAreOtherMembersAndFriends(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.farm.AddFriend("Rob Fischer")
+
+	assert.ElementsMatch(t, []string{"Anna Berg", "Rob Fischer"}, listContactNames(f.tom))
+}
+
+func TestContactsOfFriendAreOnlyMembers(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	rob, _ := f.farm.AddFriend("Rob Fischer")
+	f.farm.AddFriend("Dana Cole")
+
+	assert.ElementsMatch(t, []string{"Anna Berg", "Tom Keller"}, listContactNames(rob))
+}

@@ -14,6 +14,22 @@ import (
 	"headland/internal/postgres"
 )
 
+// chatPairs joins the users who can chat directly: both take part in a farm, and at least one is its member.
+const chatPairs = `farm_participants AS own
+	JOIN farm_participants AS peer ON peer.farm_id = own.farm_id AND peer.user_id <> own.user_id
+		AND (own.relation <> 'friend' OR peer.relation <> 'friend')`
+
+// ListContacts returns the users with whom the caller can open a direct conversation.
+func (s *Service) ListContacts(ctx context.Context, caller feature.Caller) ([]api.ChatContact, error) {
+	return postgres.QueryRecords[api.ChatContact](ctx, s.Pool, `
+		SELECT peer.person, farms.id AS farm_id, farms.name AS farm_name, peer.relation
+		FROM `+chatPairs+`
+		JOIN farms ON farms.id = own.farm_id
+		WHERE own.user_id = $1
+		ORDER BY farms.id, peer.user_id`,
+		caller.UserID)
+}
+
 // OpenDirectConversation returns the caller's direct conversation with peerID, creating it if necessary.
 func (s *Service) OpenDirectConversation(
 	ctx context.Context, caller feature.Caller, peerID uuid.UUID,
@@ -41,7 +57,7 @@ func (s *Service) OpenDirectConversation(
 	})
 }
 
-// farmLink is a farm in which two users can chat: both take part in it, and at least one is a member.
+// farmLink is a farm in which two users can chat.
 type farmLink struct {
 	FarmID uuid.UUID
 	// ConversationID is uuid.Nil if the users have no conversation in the farm.
@@ -52,12 +68,10 @@ type farmLink struct {
 func getFarmLink(ctx context.Context, tx pgx.Tx, userID, peerID uuid.UUID, onlyFarmID *uuid.UUID) (farmLink, error) {
 	link, err := postgres.QueryRecord[farmLink](ctx, tx, `
 		SELECT own.farm_id, conversation.id AS conversation_id
-		FROM farm_participants AS own
-		JOIN farm_participants AS peer ON peer.farm_id = own.farm_id
+		FROM `+chatPairs+`
 		LEFT JOIN conversations AS conversation ON conversation.farm_id = own.farm_id
 			AND first_user_id = least($1::uuid, $2::uuid) AND second_user_id = greatest($1, $2)
-		WHERE own.user_id = $1 AND peer.user_id = $2 AND (own.relation <> 'friend' OR peer.relation <> 'friend')
-			AND ($3::uuid IS NULL OR own.farm_id = $3)
+		WHERE own.user_id = $1 AND peer.user_id = $2 AND ($3::uuid IS NULL OR own.farm_id = $3)
 		ORDER BY conversation.id IS NULL, own.relation = 'friend'
 		LIMIT 1`,
 		userID, peerID, onlyFarmID)

@@ -33,3 +33,10 @@ func (h handler) SendMessage(
 	message, err := h.Chat.SendMessage(ctx, getCaller(ctx), *request.Body)
 	return api.SendMessage200JSONResponse(message), err
 }
+
+func (h handler) ListChatContacts(
+	ctx context.Context, _ api.ListChatContactsRequestObject,
+) (api.ListChatContactsResponseObject, error) {
+	contacts, err := h.Chat.ListContacts(ctx, getCaller(ctx))
+	return api.ListChatContacts200JSONResponse{Items: contacts}, err
+}

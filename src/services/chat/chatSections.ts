@@ -1,7 +1,14 @@
-import type { Conversation, Me } from '@api/schema';
+import type { ChatContact, Conversation, Me } from '@api/schema';
 
 import type { OutboxItem } from '../outbox/outboxItem';
 import { type Chat, describeConversation, describeNewChat, isTargetOfChat } from './chatTarget';
+import {
+    findContact,
+    getFarmLinkHeading,
+    groupIntoSections,
+    type Section,
+    type SectionHeading,
+} from './contactSections';
 import { isMessageItem } from './messageSender';
 import { applyPendingMessages, type LocalMessage } from './pendingMessages';
 import { getUnreadCount, type LocalReadSeqs } from './readMarkers';
@@ -12,38 +19,21 @@ export interface ChatSummary {
     unreadCount: number;
 }
 
-export interface ChatSection {
-    key: string;
-    /** The farm chat's section has none. */
-    title?: string;
-    data: ChatSummary[];
-}
-
 interface ChatListInput {
     me: Me;
     conversations: Conversation[];
+    contacts: ChatContact[];
     outboxItems: OutboxItem[];
     readSeqs: LocalReadSeqs;
 }
 
-type SectionHeading = Omit<ChatSection, 'data'> & { rank: number };
-
 /** Returns the farm chat, members, service providers, each other farm and closed chats, each by latest message. */
-export function buildChatSections(input: ChatListInput): ChatSection[] {
-    const { me, conversations } = input;
-    const memberIds = conversations.find(({ kind }) => kind === 'farmGroup')?.participantIds ?? [];
+export function buildChatSections(input: ChatListInput): Section<ChatSummary>[] {
     const summaries = listChats(input)
         .map((chat) => summarizeChat(chat, input))
         .filter(({ chat, lastMessage }) => chat.isFarmChat || lastMessage)
         .sort((left, right) => getActivityTimeMs(right) - getActivityTimeMs(left));
-    const sectionsByKey = new Map<string, ChatSection & SectionHeading>();
-    for (const summary of summaries) {
-        const heading = getSectionHeading(summary.chat, me, memberIds);
-        const section = sectionsByKey.get(heading.key) ?? { ...heading, data: [] };
-        section.data.push(summary);
-        sectionsByKey.set(heading.key, section);
-    }
-    return [...sectionsByKey.values()].sort((left, right) => left.rank - right.rank);
+    return groupIntoSections(summaries, ({ chat }) => getSectionHeading(chat, input));
 }
 
 /** Includes the direct chats that exist only as unsent messages. */
@@ -71,11 +61,9 @@ function getActivityTimeMs({ lastMessage }: ChatSummary): number {
     return lastMessage ? Date.parse(lastMessage.content.createdAt) : 0;
 }
 
-function getSectionHeading({ key, isFarmChat, conversation }: Chat, me: Me, memberIds: string[]): SectionHeading {
-    if (isFarmChat) return { rank: 0, key: 'farm' };
-    if (conversation?.isClosed) return { rank: 5, key: 'closed', title: 'Closed' };
-    if (memberIds.includes(key)) return { rank: 1, key: 'members', title: 'Members' };
-    if (!conversation) return { rank: 2, key: 'new', title: 'New' };
-    if (conversation.farmId === me.farm?.id) return { rank: 3, key: 'providers', title: 'Service providers' };
-    return { rank: 4, key: conversation.farmId, title: conversation.farmName };
+function getSectionHeading(chat: Chat, { me, contacts }: ChatListInput): SectionHeading {
+    if (chat.isFarmChat) return { rank: 0, key: 'farm' };
+    const farmLink = findContact(contacts, chat) ?? chat.conversation;
+    if (!farmLink || chat.conversation?.isClosed) return { rank: Infinity, key: 'closed', title: 'Closed' };
+    return getFarmLinkHeading(farmLink, me);
 }

@@ -1,10 +1,10 @@
-import type { Conversation, Message } from '@api/schema';
+import type { ChatContact, Conversation, Message } from '@api/schema';
 import type { Unsubscribe } from '@util/emitter';
 
 import type { CoreServices } from '../core/coreServices';
 import type { NotificationService } from '../notifications/notificationService';
 import type { PhotoService } from '../photos/photoService';
-import type { CachedCollection } from '../sync/cachedCollection';
+import { type CachedCollection, createCachedCollection } from '../sync/cachedCollection';
 import { activateConversation, type UnreadBoundary } from './activeConversation';
 import { createConversationList } from './conversationList';
 import { createDrafts, type Drafts } from './drafts';
@@ -15,6 +15,7 @@ import { createReadMarkers, type ReadMarkers } from './readMarkers';
 
 export interface ChatService extends MessageHistory {
     conversations: CachedCollection<Conversation>;
+    contacts: CachedCollection<ChatContact>;
     messages: Pick<MessageCache, 'store' | 'getMessages' | 'retainConversation'>;
     readMarkerStore: ReadMarkers['store'];
     drafts: Drafts;
@@ -29,7 +30,7 @@ interface Dependencies extends CoreServices {
 }
 
 export function createChatService(dependencies: Dependencies): ChatService {
-    const { cache, photos, socket } = dependencies;
+    const { api, cache, photos, socket } = dependencies;
     const conversations = createConversationList(dependencies);
     const readMarkers = createReadMarkers(dependencies, conversations);
     const messageCache = createMessageCache(cache);
@@ -55,6 +56,13 @@ export function createChatService(dependencies: Dependencies): ChatService {
     return {
         ...createMessageHistory(dependencies, conversations, messageCache),
         conversations: conversations.collection,
+        contacts: createCachedCollection<ChatContact>(dependencies, {
+            // The server announces this collection for every change to a farm's members, friends and names.
+            name: 'friendships',
+            storeName: 'chatContacts',
+            getId: ({ farmId, person }) => `${farmId}/${person.userId}`,
+            fetchPage: ({ headers }) => api.GET('/chat-contacts', { headers }),
+        }),
         messages: messageCache,
         readMarkerStore: readMarkers.store,
         drafts: createDrafts(cache, photos, sendMessage),

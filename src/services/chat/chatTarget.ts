@@ -38,7 +38,13 @@ export function findConversation(
 }
 
 export function describeNewChat(recipient: Person): Chat {
-    return { key: recipient.userId, target: { recipient }, title: recipient.displayName, isFarmChat: false, peer: recipient };
+    return {
+        key: recipient.userId,
+        target: { recipient },
+        title: recipient.displayName,
+        isFarmChat: false,
+        peer: recipient,
+    };
 }
 
 export function isTargetOfChat(target: ChatTarget, chat: Chat): boolean {

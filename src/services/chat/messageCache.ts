@@ -26,7 +26,11 @@ export interface MessageCache {
 }
 
 export function createMessageCache(cache: Cache): MessageCache {
-    const store = cache.createStore<MessageCacheState>('messages', { messagesByConversationId: {} }, { selectPersistedState });
+    const store = cache.createStore<MessageCacheState>(
+        'messages',
+        { messagesByConversationId: {} },
+        { selectPersistedState },
+    );
     // An id occurs once for each screen that shows the conversation.
     const retainedIds: string[] = [];
 
@@ -72,6 +76,8 @@ function selectNewestMessages(messages: Message[]): Message[] {
 function selectPersistedState(state: MessageCacheState): MessageCacheState {
     const entries = Object.entries(state.messagesByConversationId);
     return {
-        messagesByConversationId: Object.fromEntries(entries.map(([id, messages]) => [id, selectNewestMessages(messages)])),
+        messagesByConversationId: Object.fromEntries(
+            entries.map(([id, messages]) => [id, selectNewestMessages(messages)]),
+        ),
     };
 }

@@ -7,14 +7,16 @@ import { CACHED_MESSAGE_COUNT, type MessageCache } from './messageCache';
 import { getLastContiguousSeq, hasOlderMessages } from './messageSequence';
 
 export const CACHED_CONVERSATION_COUNT = 30;
-export const MAX_PAGE_SIZE = 200;
+const MAX_PAGE_SIZE = 200;
 const MAX_PHOTO_REQUEST_COUNT = 10;
 
 /** Fetches the messages that the cache lacks. Each method rejects with ApiError or ConnectionError. */
 export interface MessageHistory {
     /** Sends no request if the cache already holds the newest messages. */
     loadNewMessages(conversationId: string): Promise<void>;
-    loadOlderMessages(conversationId: string, limit?: number): Promise<void>;
+    /** Loads the new messages and extends the history back to readSeq, unless that takes more than one request. */
+    loadUnreadMessages(conversationId: string, readSeq: number): Promise<void>;
+    loadOlderMessages(conversationId: string): Promise<void>;
 }
 
 export function createMessageHistory(
@@ -24,8 +26,13 @@ export function createMessageHistory(
 ): MessageHistory {
     const { getMessages, addMessages, isRetained } = messageCache;
 
-    async function fetchMessages(id: string, query: operations['listMessages']['parameters']['query']): Promise<Message[]> {
-        const { items } = await readResponse(api.GET('/conversations/{id}/messages', { params: { path: { id }, query } }));
+    async function fetchMessages(
+        id: string,
+        query: operations['listMessages']['parameters']['query'],
+    ): Promise<Message[]> {
+        const { items } = await readResponse(
+            api.GET('/conversations/{id}/messages', { params: { path: { id }, query } }),
+        );
         // The user may have lost the conversation while the request was in flight.
         return conversations.getConversation(id) ? items : [];
     }
@@ -59,6 +66,14 @@ export function createMessageHistory(
         if (isRetained(id)) await loadMissingPhotos(id);
     }
 
+    async function loadOlderMessages(id: string, limit: number = CACHED_MESSAGE_COUNT): Promise<void> {
+        if (!hasOlderMessages(getMessages(id))) return;
+        const beforeSeq = getMessages(id)[0]?.seq;
+        const olderMessages = await fetchMessages(id, { beforeSeq, limit });
+        // Otherwise the newest page has replaced the cached messages, and this page would leave a gap.
+        if (getMessages(id).some(({ seq }) => seq === beforeSeq)) addMessages(id, olderMessages);
+    }
+
     sync.addFetcher('conversations', async () => {
         const cachedIds = conversations
             .getConversations()
@@ -70,12 +85,11 @@ export function createMessageHistory(
 
     return {
         loadNewMessages,
-        async loadOlderMessages(id, limit = CACHED_MESSAGE_COUNT) {
-            if (!hasOlderMessages(getMessages(id))) return;
-            const beforeSeq = getMessages(id)[0]?.seq;
-            const olderMessages = await fetchMessages(id, { beforeSeq, limit });
-            // Otherwise the newest page has replaced the cached messages, and this page would leave a gap.
-            if (getMessages(id).some(({ seq }) => seq === beforeSeq)) addMessages(id, olderMessages);
+        loadOlderMessages,
+        async loadUnreadMessages(id, readSeq) {
+            await loadNewMessages(id);
+            const missingCount = (getMessages(id)[0]?.seq ?? 0) - (readSeq + 1);
+            if (missingCount > 0 && missingCount <= MAX_PAGE_SIZE) await loadOlderMessages(id, missingCount);
         },
     };
 }

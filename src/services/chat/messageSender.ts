@@ -69,7 +69,10 @@ export function createMessageSender(
             placemarkId: input.kind === 'placemark' ? input.placemarkId : null,
             createdAt: clock.getTimestamp(),
         };
-        await command.enqueueItem({ target, chatTitle: title, content }, { recordId: id, createsRecord: true, orderKey: key });
+        await command.enqueueItem(
+            { target, chatTitle: title, content },
+            { recordId: id, createsRecord: true, orderKey: key },
+        );
         if (input.kind === 'photo') await photos.enqueueUpload(input.photo, { ownerType: 'message', ownerId: id });
     };
 }
