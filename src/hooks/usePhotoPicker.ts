@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
+import { useStore } from 'zustand';
+
 import type { LocalPhoto } from '@services/photos/photo';
 import type { PhotoOrigin } from '@services/photos/photoPicker';
 
@@ -27,14 +29,14 @@ export function usePhotoPicker({ pickerKey, onPick }: PhotoPickerOptions): Photo
         const pickedPhotos = await getPhotos();
         if (pickedPhotos.length > 0) await onPick(pickedPhotos);
     }, ERROR_TEXTS);
-    const deliverRecoveredPhotos = useEffectEvent((recoveredPhotos: LocalPhoto[]) =>
-        deliverPhotos(async () => recoveredPhotos),
+    const hasRecoveredPhotos = useStore(photos.pickerStore, ({ recovery }) => recovery?.pickerKey === pickerKey);
+    const deliverRecoveredPhotos = useEffectEvent(() =>
+        deliverPhotos(async () => photos.takeRecoveredPhotos(pickerKey)),
     );
 
     useEffect(() => {
-        const recoveredPhotos = photos.takeRecoveredPhotos(pickerKey);
-        if (recoveredPhotos.length > 0) void deliverRecoveredPhotos(recoveredPhotos);
-    }, [photos, pickerKey]);
+        if (hasRecoveredPhotos) void deliverRecoveredPhotos();
+    }, [hasRecoveredPhotos]);
 
     return {
         pickPhotos: (origin, maxCount) => deliverPhotos(() => photos.pickPhotos({ origin, maxCount, pickerKey })),

@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '@util/emitter';
 
+/** "undetermined" means that the system would show its question. Android does so until the second refusal. */
 export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
 
 /** On Android, the user can silence each channel separately. */

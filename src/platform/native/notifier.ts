@@ -32,9 +32,10 @@ async function createChannels(): Promise<void> {
     }
 }
 
-function convertPermission({ granted, status }: Notifications.NotificationPermissionsStatus): NotificationPermission {
-    if (granted) return 'granted';
-    return status === 'undetermined' ? 'undetermined' : 'denied';
+function convertPermission(response: Notifications.NotificationPermissionsStatus): NotificationPermission {
+    if (response.status === 'granted') return 'granted';
+    // Android 13 and later report the status "denied" also before the first question.
+    return response.canAskAgain && !response.granted ? 'undetermined' : 'denied';
 }
 
 function getData({ request }: Notifications.Notification): NotificationData {

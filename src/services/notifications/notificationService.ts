@@ -12,7 +12,7 @@ export interface NotificationService
     extends Omit<Presenter, 'showFailure'>, Pick<Inbox, 'fetchIfDue'>, Pick<ReminderScheduler, 'replaceReminders'> {
     /** permission is null until the app has come to the foreground. */
     permissionStore: StoreApi<{ permission: NotificationPermission | null }>;
-    /** Shows the system's question unless the user has answered it. Resolves to whether notifications are allowed. */
+    /** Shows the system's question, at most once per launch. Resolves to whether notifications are allowed. */
     requestPermission(): Promise<boolean>;
 }
 
@@ -23,9 +23,12 @@ export function createNotificationService(core: CoreServices & { runtime: Runtim
     const presenter = createPresenter(core);
     const inbox = createInbox(core, presenter);
     const reminders = createReminderScheduler(core);
+    let hasRequestedPermission = false;
 
     async function applyPermission(permission: NotificationPermission): Promise<void> {
-        permissionStore.setState({ permission });
+        permissionStore.setState({
+            permission: hasRequestedPermission && permission !== 'granted' ? 'denied' : permission,
+        });
         await reminders.refreshSchedule();
     }
 
@@ -61,9 +64,11 @@ export function createNotificationService(core: CoreServices & { runtime: Runtim
         fetchIfDue: inbox.fetchIfDue,
         replaceReminders: reminders.replaceReminders,
         async requestPermission() {
-            const currentPermission = await notifier.getPermission();
-            const permission =
-                currentPermission === 'undetermined' ? await notifier.requestPermission() : currentPermission;
+            let permission = await notifier.getPermission();
+            if (permission === 'undetermined' && !hasRequestedPermission) {
+                hasRequestedPermission = true;
+                permission = await notifier.requestPermission();
+            }
             await applyPermission(permission);
             return permission === 'granted';
         },

@@ -3,7 +3,7 @@ import { createEmitter, type Unsubscribe } from '@util/emitter';
 
 import type { ItemRepository } from './itemRepository';
 import { type FailedItem, type OutboxItem, QUEUE_NAMES, type QueueName } from './outboxItem';
-import { findSendableItem, getDueTimeMs, getRetryDelayMs } from './scheduling';
+import { findSendableItem, getDueTimeMs, getRetryDelayMs, MAX_RETRY_DELAY_MS } from './scheduling';
 
 /** Decides when items are sent and records the outcome of each attempt. */
 export interface Dispatcher {
@@ -67,7 +67,9 @@ export function createDispatcher({ repository, canSend, sendItem, getErrorTexts 
         const futureTimesMs = items
             .filter((item) => item.failureText === null && getDueTimeMs(item) > nowMs)
             .map(getDueTimeMs);
-        if (futureTimesMs.length > 0) timer = setTimeout(startAttempts, Math.min(...futureTimesMs) - nowMs);
+        if (futureTimesMs.length === 0) return;
+        // After the phone's clock is set back, an unbounded delay could overflow and fire in a loop.
+        timer = setTimeout(startAttempts, Math.min(Math.min(...futureTimesMs) - nowMs, MAX_RETRY_DELAY_MS));
     }
 
     async function sendDueItems(): Promise<void> {

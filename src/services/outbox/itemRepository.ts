@@ -25,9 +25,21 @@ export interface ItemRepository {
 
 const KEY_PREFIX = 'outbox/';
 
+/** Returns null for a damaged value, which must not keep the app from starting. */
+function parseItem(key: string, value: string): OutboxItem | null {
+    try {
+        return JSON.parse(value);
+    } catch (error) {
+        console.warn(`Stored outbox item "${key}" is not valid JSON`, error);
+        return null;
+    }
+}
+
 export function createItemRepository(storage: KeyValueStorage): ItemRepository {
     const store = createStore<OutboxState>(() => ({ items: [] }));
     const writeMutex = new Mutex();
+    // A key stays here after a failed removal, so that the next removal includes it.
+    const obsoleteKeys = new Set<string>();
     let lastSequence = 0;
 
     const getItems = (): OutboxItem[] => store.getState().items;
@@ -41,7 +53,7 @@ export function createItemRepository(storage: KeyValueStorage): ItemRepository {
         getItems,
         async restoreItems() {
             const items = (await storage.readEntries(KEY_PREFIX))
-                .map(([, value]) => JSON.parse(value) as OutboxItem)
+                .flatMap(([key, value]) => parseItem(key, value) ?? [])
                 .sort((left, right) => left.sequence - right.sequence);
             lastSequence = items.at(-1)?.sequence ?? 0;
             store.setState({ items });
@@ -70,7 +82,11 @@ export function createItemRepository(storage: KeyValueStorage): ItemRepository {
             const ids = new Set(items.map(({ id }) => id));
             store.setState({ items: getItems().filter(({ id }) => !ids.has(id)) });
             await precondition;
-            await writeMutex.runExclusive(() => storage.removeEntries([...ids].map((id) => KEY_PREFIX + id)));
+            await writeMutex.runExclusive(async () => {
+                ids.forEach((id) => obsoleteKeys.add(KEY_PREFIX + id));
+                await storage.removeEntries([...obsoleteKeys]);
+                obsoleteKeys.clear();
+            });
         },
     };
 }

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { ApiError } from '@api/errors';
 import type { KeyValueStorage } from '@platform/storage';
 
 import type { Cache } from '../cache/cache';
@@ -33,15 +34,23 @@ interface Dependencies {
     getUserId(): string | null;
 }
 
+/** Handles an item that another version of the app stored, so that the user can see and discard it. */
+const UNKNOWN_COMMAND: CommandDefinition<unknown> = {
+    entity: 'unknown',
+    queue: 'commands',
+    sendPayload: () =>
+        Promise.reject(new ApiError({ code: 'unknown_entity', message: 'no command is defined for the entity' })),
+    describePayload: () => ({ title: 'Change from another app version' }),
+    errorTexts: { unknown_entity: 'Update the app to send this' },
+};
+
 export function createOutbox({ storage, cache, generateId, getTimestamp, getUserId }: Dependencies): Outbox {
     const definitions = new Map<string, CommandDefinition<unknown>>();
     const repository = createItemRepository(storage);
     let isStopped = false;
 
     function getDefinition({ entity }: OutboxItem): CommandDefinition<unknown> {
-        const definition = definitions.get(entity);
-        if (!definition) throw new Error(`No command is defined for outbox entity "${entity}"`);
-        return definition;
+        return definitions.get(entity) ?? UNKNOWN_COMMAND;
     }
 
     async function removeItems(items: OutboxItem[], precondition?: Promise<void>): Promise<void> {

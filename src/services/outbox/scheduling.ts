@@ -1,7 +1,7 @@
 import type { OutboxItem, QueueName } from './outboxItem';
 
 const INITIAL_RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
-const MAX_RETRY_DELAY_MS = 600_000;
+export const MAX_RETRY_DELAY_MS = 600_000;
 
 export function getRetryDelayMs(failedAttempts: number): number {
     return INITIAL_RETRY_DELAYS_MS[failedAttempts - 1] ?? MAX_RETRY_DELAY_MS;

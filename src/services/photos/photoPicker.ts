@@ -1,3 +1,5 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import { formatCount } from '@util/text';
 
 import type { CoreServices } from '../core/coreServices';
@@ -14,16 +16,17 @@ interface PickRequest {
 }
 
 export interface PhotoPicker {
+    store: StoreApi<PickerState>;
     /** Resolves to no photos if the user cancels. Without camera permission it opens the gallery. */
     pickPhotos(request: PickRequest): Promise<LocalPhoto[]>;
     /** Imports the result of a picker during which the system ended the app. */
     recoverPendingPhotos(): Promise<void>;
-    getRecoveredPhotos(): LocalPhoto[];
     /** Returns, once, the recovered photos that were picked for pickerKey. */
     takeRecoveredPhotos(pickerKey: string): LocalPhoto[];
 }
 
 interface PickerState {
+    /** The request whose picker has not returned. */
     openRequest: PickRequest | null;
     recovery: { pickerKey: string; photos: LocalPhoto[] } | null;
 }
@@ -70,6 +73,7 @@ export function createPhotoPicker({ platform, cache, notices }: Dependencies, fi
     }
 
     return {
+        store,
         async pickPhotos(request) {
             if (request.maxCount < 1) return [];
             store.setState({ openRequest: request });
@@ -84,12 +88,15 @@ export function createPhotoPicker({ platform, cache, notices }: Dependencies, fi
         async recoverPendingPhotos() {
             const { openRequest } = store.getState();
             if (!openRequest) return;
-            store.setState({ openRequest: null });
             const photos = await importPhotos(await platform.photos.takePendingUris(), openRequest.maxCount);
             if (photos.length === 0) return;
-            store.setState({ recovery: { pickerKey: openRequest.pickerKey, photos } });
+            store.setState({ openRequest: null, recovery: { pickerKey: openRequest.pickerKey, photos } });
+            notices.showNotice({
+                kind: 'info',
+                title: 'Your photo was kept',
+                text: 'The phone closed the app. Go back to where you were adding the photo.',
+            });
         },
-        getRecoveredPhotos: () => store.getState().recovery?.photos ?? [],
         takeRecoveredPhotos(pickerKey) {
             const { recovery } = store.getState();
             if (recovery?.pickerKey !== pickerKey) return [];

@@ -6,6 +6,7 @@ import { createPhotoPicker, type PhotoPicker } from './photoPicker';
 
 export interface PhotoService extends PhotoCommands, Pick<PhotoPicker, 'pickPhotos' | 'takeRecoveredPhotos'> {
     fileStore: PhotoFiles['store'];
+    pickerStore: PhotoPicker['store'];
     /** Keeps the files of a stored draft across launches. It must be called before the state is restored. */
     addDraftSource(getPhotoIds: () => string[]): void;
     /** Deletes the file of a picked photo, unless it is queued for upload. */
@@ -18,7 +19,7 @@ export function createPhotoService(core: CoreServices): PhotoService {
     const { platform, lifecycle, outbox } = core;
     const files = createPhotoFiles(platform);
     const picker = createPhotoPicker(core, files);
-    const draftSources = [() => picker.getRecoveredPhotos().map(({ id }) => id)];
+    const draftSources = [() => picker.store.getState().recovery?.photos.map(({ id }) => id) ?? []];
 
     function getQueuedPhotoIds(): string[] {
         const uploads = outbox.store.getState().items.filter(isPhotoUpload);
@@ -29,8 +30,9 @@ export function createPhotoService(core: CoreServices): PhotoService {
 
     lifecycle.restored.addListener(async () => {
         await files.retainPhotos([...getQueuedPhotoIds(), ...draftSources.flatMap((getPhotoIds) => getPhotoIds())]);
-        await picker.recoverPendingPhotos();
     });
+    // Android can destroy the activity and keep the process, in which case nothing is restored.
+    lifecycle.enteredForeground.addListener(picker.recoverPendingPhotos);
     lifecycle.sessionEnding.addListener(() => files.retainPhotos(getQueuedPhotoIds()));
     lifecycle.sessionEnding.addListener(clearImageCache);
     lifecycle.membershipEnding.addListener(clearImageCache);
@@ -39,6 +41,7 @@ export function createPhotoService(core: CoreServices): PhotoService {
         ...createPhotoCommands(core, files),
         clearImageCache,
         fileStore: files.store,
+        pickerStore: picker.store,
         pickPhotos: picker.pickPhotos,
         takeRecoveredPhotos: picker.takeRecoveredPhotos,
         addDraftSource: (getPhotoIds) => void draftSources.push(getPhotoIds),
