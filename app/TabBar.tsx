@@ -8,6 +8,7 @@ import TabButton, { type TabAppearance } from '@components/TabButton';
 import { useColors } from '@hooks/useColors';
 import { useMyUnfinishedTaskCount } from '@hooks/useMyUnfinishedTaskCount';
 import { useUnreadMessageCount } from '@hooks/useUnreadMessageCount';
+import { useUnsentCounts } from '@hooks/useUnsentCounts';
 
 import type { TabName } from './routes';
 
@@ -16,7 +17,12 @@ const TAB_APPEARANCES: Record<TabName, TabAppearance> = {
     ChatTab: { label: 'Chat', icon: 'chatbubbles-outline', selectedIcon: 'chatbubbles', badgeLabel: 'unread' },
     TasksTab: { label: 'Tasks', icon: 'checkbox-outline', selectedIcon: 'checkbox', badgeLabel: 'unfinished' },
     PlacesTab: { label: 'Places', icon: 'location-outline', selectedIcon: 'location' },
-    MoreTab: { label: 'More', icon: 'ellipsis-horizontal-circle-outline', selectedIcon: 'ellipsis-horizontal-circle' },
+    MoreTab: {
+        label: 'More',
+        icon: 'ellipsis-horizontal-circle-outline',
+        selectedIcon: 'ellipsis-horizontal-circle',
+        badgeLabel: 'not sent',
+    },
 };
 
 /** The area below every screen: the sharing notice, the tabs unless a screen is pushed, and the bottom inset. */
@@ -25,6 +31,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
     const badgeCounts: Record<string, number> = {
         ChatTab: useUnreadMessageCount(),
         TasksTab: useMyUnfinishedTaskCount(),
+        MoreTab: useUnsentCounts().failedCount,
     };
     const selectedRoute = state.routes[state.index];
     const showsTabs = (selectedRoute?.state?.routes.length ?? 1) === 1;
