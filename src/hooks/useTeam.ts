@@ -1,5 +1,8 @@
 import { useMemo } from 'react';
 
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
 import type { LocationFix, Member } from '@api/schema';
 import { compareTimestamps } from '@util/time';
 
@@ -21,4 +24,12 @@ export function useMember(userId: string | null | undefined): Member | undefined
 
 export function useMemberFix(userId: string | null | undefined): LocationFix | undefined {
     return useRecord(useServices().team.fixes, userId);
+}
+
+/** Returns the ids of the members who have a fix. A changed position does not render the caller. */
+export function useLocatedUserIds(): string[] {
+    return useStore(
+        useServices().team.fixes.store,
+        useShallow((state) => Object.keys(state.recordsById).sort()),
+    );
 }

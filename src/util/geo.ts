@@ -5,7 +5,17 @@ export interface Coordinates {
 
 const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+const KMH_PER_MPS = 3.6;
 const COMPASS_DIRECTIONS = ['North', 'North-east', 'East', 'South-east', 'South', 'South-west', 'West', 'North-west'];
+
+export function isSamePosition(left: Coordinates, right: Coordinates | undefined): boolean {
+    return left.lat === right?.lat && left.lng === right.lng;
+}
+
+/** Returns the point at fraction of the way between two nearby positions. */
+export function interpolatePosition(from: Coordinates, to: Coordinates, fraction: number): Coordinates {
+    return { lat: from.lat + (to.lat - from.lat) * fraction, lng: from.lng + (to.lng - from.lng) * fraction };
+}
 
 /** Returns the haversine distance. */
 export function getDistanceM(from: Coordinates, to: Coordinates): number {
@@ -36,4 +46,8 @@ export function formatDistance(distanceM: number): string {
     const roundedM = Math.round(distanceM / 10) * 10;
     if (roundedM < 1000) return `${roundedM} m`;
     return `${(distanceM / 1000).toFixed(distanceM < 9950 ? 1 : 0)} km`;
+}
+
+export function formatSpeed(speedMps: number): string {
+    return `${Math.round(speedMps * KMH_PER_MPS)} km/h`;
 }

@@ -11,9 +11,11 @@ export interface Size {
     height: number;
 }
 
+export type Margins = Record<'top' | 'right' | 'bottom' | 'left', number>;
+
 export interface FitOptions {
     /** The space to leave free at each edge of the viewport. */
-    margins?: { top: number; right: number; bottom: number; left: number };
+    margins?: Margins;
     /** The zoom for a single point, or for points that lie close together. */
     maxZoom?: number;
 }

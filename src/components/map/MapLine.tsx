@@ -8,6 +8,7 @@ interface MapLineProps {
     /** Keep the identity of this array stable. Nothing is drawn for fewer than two points. */
     coordinates: Coordinates[];
     color: string;
+    outlineColor?: string;
     /** Draws the line wider and above the others. */
     isSelected?: boolean;
     accessibilityLabel?: string;
@@ -17,16 +18,16 @@ interface MapLineProps {
 const NORMAL_STYLE = { width: 4, outlineWidth: 7, zIndex: 1 };
 const SELECTED_STYLE = { width: 5, outlineWidth: 9, zIndex: 3 };
 
-/** A colored line over a dark outline, which shows on any imagery. It must be a descendant of MapView. */
+/** A colored line over an outline, which shows on any imagery. It must be a descendant of MapView. */
 export default function MapLine(props: MapLineProps): ReactElement {
-    const { coordinates, color, isSelected, accessibilityLabel, onPress } = props;
+    const { coordinates, color, outlineColor = FIXED_COLORS.black, isSelected, accessibilityLabel, onPress } = props;
     const { Polyline } = useServices().platform.map;
     const { width, outlineWidth, zIndex } = isSelected ? SELECTED_STYLE : NORMAL_STYLE;
     return (
         <>
             <Polyline
                 coordinates={coordinates}
-                color={FIXED_COLORS.black}
+                color={outlineColor}
                 width={outlineWidth}
                 zIndex={zIndex}
                 onPress={onPress}

@@ -4,9 +4,9 @@ import { Dimensions, type StyleProp, StyleSheet, View, type ViewStyle } from 're
 import { useColors, useIsDarkTheme } from '@hooks/useColors';
 import { useMapLayer } from '@hooks/useMap';
 import { useServices } from '@hooks/useServices';
-import type { ClusteredMarker, MapCluster, MapPadding, MapSurfaceHandle } from '@platform/map';
+import type { ClusteredMarker, MapPadding, MapSurfaceHandle } from '@platform/map';
 import type { Coordinates } from '@util/geo';
-import { type FitOptions, getFittingCamera, WORLD_CAMERA } from '@util/mapCamera';
+import { getFittingCamera, type Margins, WORLD_CAMERA } from '@util/mapCamera';
 
 import ClusterMarker from './ClusterMarker';
 import MapUnavailable from './MapUnavailable';
@@ -21,14 +21,15 @@ interface MapViewProps {
     /** If false, the map is a picture that passes touches to its parent. */
     isInteractive?: boolean;
     padding?: MapPadding;
-    /** The space that is left free around the markers of a tapped cluster. */
-    clusterMargins?: FitOptions['margins'];
+    /** The space that a fit leaves free inside padding. Changing it does not move the camera. */
+    fitMargins?: Margins;
     /** Memoize this array: the cluster index is rebuilt whenever its identity changes. */
     clusteredMarkers?: ClusteredMarker[];
+    onClusterPress?(markerPositions: Coordinates[]): void;
     /** Called for a tap that hits no marker and no line. */
     onPress?(position: Coordinates): void;
     onLongPress?(position: Coordinates): void;
-    /** Called when the user drags or zooms the map, or taps a cluster. */
+    /** Called when the user drags or zooms the map. */
     onGesture?(): void;
     /** Called when the camera comes to rest, whatever moved it. */
     onCameraIdle?(center: Coordinates): void;
@@ -40,7 +41,6 @@ interface MapViewProps {
 
 const NO_PADDING = { top: 0, bottom: 0 };
 const NO_MARKERS: ClusteredMarker[] = [];
-const CLUSTER_EXPANSION_MAX_ZOOM = 19.5;
 
 /** A map in the user's chosen layer. */
 export default function MapView({ ref, ...props }: MapViewProps): ReactElement {
@@ -56,21 +56,13 @@ export default function MapView({ ref, ...props }: MapViewProps): ReactElement {
         () => getFittingCamera(initialCoordinates, Dimensions.get('window')) ?? WORLD_CAMERA,
     );
     const viewport = { width: size.width, height: size.height - padding.top - padding.bottom };
-    const camera = useMapCamera({ surfaceRef, isReady, viewport, initialCoordinates });
+    const camera = useMapCamera({ surfaceRef, isReady, viewport, initialCoordinates, fitMargins: props.fitMargins });
 
     useImperativeHandle(ref, () => camera, [camera]);
 
     function handleGesture(): void {
         camera.releaseTarget();
         props.onGesture?.();
-    }
-
-    function expandCluster(cluster: MapCluster): void {
-        props.onGesture?.();
-        camera.fitCoordinates(cluster.getMarkerPositions(), {
-            margins: props.clusterMargins,
-            maxZoom: CLUSTER_EXPANSION_MAX_ZOOM,
-        });
     }
 
     return (
@@ -94,7 +86,11 @@ export default function MapView({ ref, ...props }: MapViewProps): ReactElement {
                     padding={padding}
                     clusteredMarkers={clusteredMarkers}
                     renderCluster={(cluster) => (
-                        <ClusterMarker key={cluster.id} cluster={cluster} onPress={() => expandCluster(cluster)} />
+                        <ClusterMarker
+                            key={cluster.id}
+                            cluster={cluster}
+                            onPress={() => props.onClusterPress?.(cluster.getMarkerPositions())}
+                        />
                     )}
                     onReady={() => setIsReady(true)}
                     onPress={props.onPress}

@@ -1,8 +1,8 @@
-import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
 import type { MapSurfaceHandle } from '@platform/map';
 import type { Coordinates } from '@util/geo';
-import { type FitOptions, getFittingCamera, type Size } from '@util/mapCamera';
+import { type FitOptions, getFittingCamera, type Margins, type Size } from '@util/mapCamera';
 
 /** A call made before the map is ready takes effect as soon as it is. */
 export interface MapCameraHandle {
@@ -22,29 +22,34 @@ interface MapCameraOptions {
     /** The uncovered area of the map. Its width is 0 before the first layout. */
     viewport: Size;
     initialCoordinates: Coordinates[];
+    fitMargins?: Margins;
 }
 
 /**
  * Moves the camera to the latest target, and does so again when the viewport changes: a sheet reports its height only
  * after it has opened, and on Android a change of padding cancels a running camera animation.
  */
-export function useMapCamera({ surfaceRef, isReady, viewport, initialCoordinates }: MapCameraOptions): MapCameraHandle {
-    const { width, height } = viewport;
+export function useMapCamera(options: MapCameraOptions): MapCameraHandle {
+    const { surfaceRef, isReady, viewport, initialCoordinates, fitMargins } = options;
     const [target, setTarget] = useState<CameraTarget | null>({ coordinates: initialCoordinates });
     const hasMovedRef = useRef(false);
 
-    useEffect(() => {
-        if (!target || !isReady || width === 0) return;
+    const moveCamera = useEffectEvent((nextTarget: CameraTarget) => {
         const camera =
-            'center' in target ? target : getFittingCamera(target.coordinates, { width, height }, target.options);
+            'center' in nextTarget
+                ? nextTarget
+                : getFittingCamera(nextTarget.coordinates, viewport, { margins: fitMargins, ...nextTarget.options });
         if (!camera) return;
+        surfaceRef.current?.moveCamera(camera, hasMovedRef.current);
+        hasMovedRef.current = true;
+    });
+
+    useEffect(() => {
+        if (!target || !isReady || viewport.width === 0) return;
         // The padding of this render reaches the native map in the next frame.
-        const frameId = requestAnimationFrame(() => {
-            surfaceRef.current?.moveCamera(camera, hasMovedRef.current);
-            hasMovedRef.current = true;
-        });
+        const frameId = requestAnimationFrame(() => moveCamera(target));
         return () => cancelAnimationFrame(frameId);
-    }, [surfaceRef, target, isReady, width, height]);
+    }, [target, isReady, viewport.width, viewport.height]);
 
     return useMemo(
         () => ({

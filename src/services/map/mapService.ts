@@ -1,10 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { MapLayer } from '@platform/map';
-import type { Coordinates } from '@util/geo';
+import { type Coordinates, isSamePosition } from '@util/geo';
 
 import type { CoreServices } from '../core/coreServices';
+import type { LocationService } from '../location/locationService';
 import type { TeamService } from '../team/teamService';
+import { addNearbyOwnPosition } from './overview';
 
 export interface MapSelection {
     kind: 'member' | 'placemark' | 'track';
@@ -12,19 +14,21 @@ export interface MapSelection {
     id: string;
 }
 
-export interface Follow {
+interface Follow {
     userId: string;
     /** The positions received since following began, oldest first. They are never stored. */
     trail: Coordinates[];
-    /** True after the user has moved the camera elsewhere. The trail still grows. */
-    isCameraPaused: boolean;
 }
 
 interface MapState {
     selection: MapSelection | null;
-    /** What the user last asked to see. Every request is a new object. */
-    cameraRequest: { coordinates: Coordinates[] } | null;
     follow: Follow | null;
+    /** What the camera shows: all of coordinates, or center at the current zoom. null leaves the camera where it is. */
+    cameraTarget: { coordinates: Coordinates[]; maxZoom?: number } | { center: Coordinates } | null;
+    /** The moving position that updates cameraTarget. */
+    cameraLock: 'followedMember' | 'ownPosition' | null;
+    /** True until the user first moves the camera or selects an item. */
+    allowsInitialFit: boolean;
 }
 
 /** The state of the Map tab, which other screens can change before it is shown. */
@@ -32,72 +36,127 @@ export interface MapService {
     store: StoreApi<MapState>;
     layerStore: StoreApi<{ layer: MapLayer }>;
     setLayer(layer: MapLayer): void;
-    /** Opens the sheet or card of an item without moving the camera. */
-    selectItem(selection: MapSelection): void;
+    /** Opens the sheet or card of an item, and fits the camera to coordinates if any are given. */
+    selectItem(selection: MapSelection, coordinates?: Coordinates[]): void;
     clearSelection(): void;
     /** Moves the camera so that it shows all coordinates. An empty array is ignored. */
-    fitCoordinates(coordinates: Coordinates[]): void;
-    /** Keeps a member in view. For the member who is already followed, it resumes the camera and keeps the trail. */
+    fitCoordinates(coordinates: Coordinates[], maxZoom?: number): void;
+    /** Like fitCoordinates, but ignored once the user has used the map. */
+    fitInitialCoordinates(coordinates: Coordinates[]): void;
+    centerOnPosition(center: Coordinates): void;
+    /** Keeps the phone's position centered until the camera is moved elsewhere. */
+    lockCameraToOwnPosition(): void;
+    /** Leaves the camera to the user's gestures. A follow continues to extend its trail. */
+    releaseCamera(): void;
+    /** Returns the teammates' positions, or fallbackPositions if there are none, with the user's own if it is nearby. */
+    getOverviewCoordinates(fallbackPositions?: Coordinates[]): Coordinates[];
+    /** Keeps a member centered. For the member who is already followed, it keeps the trail. */
     startFollowing(userId: string): void;
-    pauseFollowCamera(): void;
     stopFollowing(): void;
+}
+
+interface Dependencies extends CoreServices {
+    team: TeamService;
+    location: LocationService;
 }
 
 export const MAX_TRAIL_LENGTH = 2000;
 
-const INITIAL_STATE: MapState = { selection: null, cameraRequest: null, follow: null };
+const INITIAL_STATE: MapState = {
+    selection: null,
+    follow: null,
+    cameraTarget: null,
+    cameraLock: null,
+    allowsInitialFit: true,
+};
 
-export function createMapService<Dependencies extends CoreServices & { team: TeamService }>({
-    cache,
-    lifecycle,
-    team,
-}: Dependencies): MapService {
+export function createMapService({ cache, lifecycle, notices, profile, team, location }: Dependencies): MapService {
     const store = createStore(() => INITIAL_STATE);
     const layerStore = cache.createStore<{ layer: MapLayer }>('mapLayer', { layer: 'satellite' }, { scope: 'device' });
 
-    /** Appends the member's current position to the trail, or ends following if the member has none. */
-    function updateFollow(follow: Follow): void {
-        const fix = team.fixes.store.getState().recordsById[follow.userId];
-        if (!fix) return stopFollowing();
-        const lastPosition = follow.trail.at(-1);
-        if (fix.lat === lastPosition?.lat && fix.lng === lastPosition.lng) return;
-        const trail = [...follow.trail, { lat: fix.lat, lng: fix.lng }].slice(-MAX_TRAIL_LENGTH);
-        store.setState({ follow: { ...follow, trail } });
+    function setCamera(cameraTarget: MapState['cameraTarget'], cameraLock: MapState['cameraLock'] = null): void {
+        store.setState({ cameraTarget, cameraLock, allowsInitialFit: false });
     }
 
-    function setFollowCameraPaused(isCameraPaused: boolean): void {
-        const { follow } = store.getState();
-        if (follow && follow.isCameraPaused !== isCameraPaused)
-            store.setState({ follow: { ...follow, isCameraPaused } });
+    function fitCoordinates(coordinates: Coordinates[], maxZoom?: number): void {
+        if (coordinates.length > 0) setCamera({ coordinates, maxZoom });
+    }
+
+    function setSelection(selection: MapSelection | null): void {
+        store.setState({ selection });
+        // The previous target would otherwise be fitted again when the sheet changes the map's padding.
+        if (!store.getState().cameraLock) setCamera(null);
+    }
+
+    function lockCameraToOwnPosition(): void {
+        const { position } = location.positionStore.getState();
+        setCamera(position && { coordinates: [position] }, 'ownPosition');
+    }
+
+    function getMemberPosition(userId: string): Coordinates | undefined {
+        const fix = team.fixes.store.getState().recordsById[userId];
+        return fix && { lat: fix.lat, lng: fix.lng };
     }
 
     function stopFollowing(): void {
         store.setState({ follow: null });
+        if (store.getState().cameraLock === 'followedMember') setCamera(null);
+    }
+
+    function updateFollow({ userId, trail }: Follow): void {
+        const position = getMemberPosition(userId);
+        if (!position) {
+            stopFollowing();
+            const member = team.members.store.getState().recordsById[userId];
+            if (member) notices.showNotice({ kind: 'info', title: `${member.displayName} is no longer on the map` });
+        } else if (!isSamePosition(position, trail.at(-1))) {
+            store.setState({ follow: { userId, trail: [...trail, position].slice(-MAX_TRAIL_LENGTH) } });
+            if (store.getState().cameraLock === 'followedMember') setCamera({ center: position }, 'followedMember');
+        }
     }
 
     team.fixes.store.subscribe(() => {
         const { follow } = store.getState();
         if (follow) updateFollow(follow);
     });
+    location.positionStore.subscribe(() => {
+        if (store.getState().cameraLock === 'ownPosition') lockCameraToOwnPosition();
+    });
     lifecycle.sessionEnding.addListener(() => store.setState(INITIAL_STATE));
     lifecycle.membershipEnding.addListener(() => store.setState(INITIAL_STATE));
+    profile.store.subscribe(({ me }, previous) => {
+        if (me?.farm?.id !== previous.me?.farm?.id) store.setState(INITIAL_STATE);
+    });
 
     return {
         store,
         layerStore,
+        fitCoordinates,
+        lockCameraToOwnPosition,
         stopFollowing,
         setLayer: (layer) => layerStore.setState({ layer }),
-        selectItem: (selection) => store.setState({ selection }),
-        clearSelection: () => store.setState({ selection: null }),
-        pauseFollowCamera: () => setFollowCameraPaused(true),
-        fitCoordinates(coordinates) {
-            if (coordinates.length === 0) return;
-            setFollowCameraPaused(true);
-            store.setState({ cameraRequest: { coordinates } });
+        clearSelection: () => setSelection(null),
+        centerOnPosition: (center) => setCamera({ center }),
+        releaseCamera: () => setCamera(null),
+        selectItem(selection, coordinates = []) {
+            setSelection(selection);
+            fitCoordinates(coordinates);
+        },
+        fitInitialCoordinates(coordinates) {
+            if (store.getState().allowsInitialFit) store.setState({ cameraTarget: { coordinates } });
+        },
+        getOverviewCoordinates(fallbackPositions = []) {
+            const fixes = Object.values(team.fixes.store.getState().recordsById);
+            const ownFix = fixes.find((fix) => fix.userId === profile.getUserId());
+            const teammateFixes = fixes.filter((fix) => fix !== ownFix);
+            const ownPosition = location.positionStore.getState().position ?? ownFix;
+            return addNearbyOwnPosition(teammateFixes.length > 0 ? teammateFixes : fallbackPositions, ownPosition);
         },
         startFollowing(userId) {
-            if (store.getState().follow?.userId === userId) setFollowCameraPaused(false);
-            else updateFollow({ userId, trail: [], isCameraPaused: false });
+            const position = getMemberPosition(userId);
+            if (!position) return;
+            if (store.getState().follow?.userId !== userId) store.setState({ follow: { userId, trail: [position] } });
+            setCamera({ center: position }, 'followedMember');
         },
     };
 }

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import Banner from '@components/Banner';
+import { useAction } from '@hooks/useAction';
+import { useServices } from '@hooks/useServices';
+
+export default function TeamLoadError({ text }: { text: string }): ReactElement {
+    const retry = useAction(useServices().sync.synchronizeState);
+    return (
+        <Banner
+            icon='cloud-offline-outline'
+            title='Team not loaded'
+            text={text}
+            action={{ label: retry.isRunning ? 'Loading…' : 'Try again', onPress: retry.runAction }}
+        />
+    );
+}
