@@ -1,15 +1,9 @@
 import { readResponse } from '@api/httpClient';
 import type { ApiUser } from '@dev/apiUser';
 import { createTeam, createUser } from '@test/support/accounts';
+import { setSharing, shareFix } from '@test/support/fixes';
 import { type Phone, restartApp, startPhone, waitForSynchronization } from '@test/support/phone';
 import { waitUntil } from '@test/support/waitUntil';
-
-async function shareFix({ api }: ApiUser, lat: number) {
-    await readResponse(api.PUT('/me/sharing', { body: { sharingOn: true } }));
-    await readResponse(
-        api.POST('/locations', { body: { lat, lng: 10, accuracyM: 5, recordedAt: new Date().toISOString() } }),
-    );
-}
 
 function getFix(phone: Phone, { user }: ApiUser) {
     return phone.team.fixes.store.getState().recordsById[user.id];
@@ -31,17 +25,17 @@ test("a teammate's fix arrives over the socket", async () => {
     const { anna, tom } = await createTeam();
     const phone = await startPhone(anna);
 
-    await shareFix(tom, 52.1);
+    await shareFix(tom, { lat: 52.1 });
 
     await waitUntil(() => expect(getFix(phone, tom)?.lat).toBe(52.1));
 });
 
 test('a fix that was cleared while offline is removed on reconnection', async () => {
     const { anna, tom } = await createTeam();
-    await shareFix(tom, 52.1);
+    await shareFix(tom, { lat: 52.1 });
     const phone = await startPhone(anna);
     phone.platform.network.setOnline(false);
-    await readResponse(tom.api.PUT('/me/sharing', { body: { sharingOn: false } }));
+    await setSharing(tom, false);
 
     phone.platform.network.setOnline(true);
     await waitForSynchronization(phone);
@@ -51,7 +45,7 @@ test('a fix that was cleared while offline is removed on reconnection', async ()
 
 test('cached fixes are available after an offline restart', async () => {
     const { anna, tom } = await createTeam();
-    await shareFix(tom, 52.1);
+    await shareFix(tom, { lat: 52.1 });
     const phone = await startPhone(anna);
     await phone.platform.device.setForeground(false);
 

@@ -35,6 +35,8 @@ export default function LeafletMarker(props: MapMarkerProps): ReactElement {
             className='preview-map-marker'
             role={onPress ? undefined : 'img'}
             aria-label={accessibilityLabel}
+            data-lat={position.lat}
+            data-lng={position.lng}
             style={{ width, height, left: -anchor.x * width, top: -anchor.y * height }}
             onClick={() => onPress?.()}
         >

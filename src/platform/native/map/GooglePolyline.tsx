@@ -20,7 +20,11 @@ export default function GooglePolyline(props: MapPolylineProps): ReactElement | 
             zIndex={zIndex}
             accessibilityLabel={accessibilityLabel}
             tappable={onPress !== undefined}
-            onPress={() => onPress?.()}
+            onPress={(event) => {
+                // The event would bubble to the map's onPress.
+                event.stopPropagation();
+                onPress?.();
+            }}
         />
     );
 }
