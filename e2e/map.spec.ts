@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect } from '@playwright/test';
 
-import { readResponse } from '@api/httpClient';
+import { createPlacemark } from '@dev/placemarks';
 import { createTeam } from '@test/support/accounts';
 import { shareFix } from '@test/support/fixes';
 
@@ -84,12 +82,7 @@ test('acceptance check 11: with location denied, the Map opens with a banner and
     openPhone,
 }) => {
     const { anna, farm } = await createTeam();
-    await readResponse(
-        anna.api.POST('/farms/{farmId}/placemarks', {
-            params: { path: { farmId: farm.id } },
-            body: { id: randomUUID(), type: 'hazard', name: 'Low power line', visibility: 'farm', ...FIELD },
-        }),
-    );
+    await createPlacemark(anna, farm.id, { name: 'Low power line', ...FIELD });
     const page = await openPhone(anna, { device: { locationPermission: 'denied' } });
 
     await test.step('the map opens with the banner and the switch', async () => {
@@ -105,7 +98,7 @@ test('acceptance check 11: with location denied, the Map opens with a banner and
     await test.step('a long press adds a placemark', async () => {
         await longPressMap(page);
         await page.getByRole('textbox', { name: 'Name' }).fill('Broken drain');
-        await getButton(page, /^Save/).click();
+        await getButton(page, 'Save placemark').click();
         await expect(
             getMap(page)
                 .getByRole('button', { name: /Broken drain/ })

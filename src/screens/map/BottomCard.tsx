@@ -22,7 +22,7 @@ export default function BottomCard({ isCompact }: { isCompact: boolean }): React
 
     if (placemarkId !== null) return <PlacemarkPreviewCard placemarkId={placemarkId} onClose={map.clearSelection} />;
     if (!farm) return <ProviderCard />;
-    if (isRecording) return <DrivingCard />;
-    if (areTracksShown) return <DayTotalsCard />;
+    if (isRecording) return <DrivingCard isCompact={isCompact} />;
+    if (areTracksShown) return <DayTotalsCard isCompact={isCompact} />;
     return <TeamCard farm={farm} isCompact={isCompact} />;
 }

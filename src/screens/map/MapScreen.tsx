@@ -8,6 +8,7 @@ import { useSelectedMapItemId } from '@hooks/useMap';
 import { useServices } from '@hooks/useServices';
 import { SIZES, SPACING } from '@util/theme';
 
+import { usePlacemarkDraftRecovery } from '../placemarks/usePlacemarkDraftRecovery';
 import LocationBanner from '../sharing/LocationBanner';
 import SharingCard from '../sharing/SharingCard';
 import TrackSheet from '../tracks/TrackSheet';
@@ -38,6 +39,7 @@ export default function MapScreen(): ReactElement {
     const [cardHeight, handleCardLayout] = useMeasuredHeight(0);
     const [sheetHeight, setSheetHeight] = useState(0);
     useFocusEffect(location.watchPosition);
+    usePlacemarkDraftRecovery();
 
     const isSheetOpen = (memberId !== null || sessionId !== null) && sheetHeight > 0;
     // A sheet starts at the bottom of the window and so covers the tab bar first.
