@@ -17,6 +17,7 @@ const taskColumns = `
 	created_at, updated_at, finished_at,
 	(SELECT name FROM farms WHERE id = tasks.farm_id) AS farm_name,
 	(SELECT name FROM machines WHERE id = tasks.machine_id) AS machine_name,
+	(SELECT person FROM farm_participants WHERE farm_id = tasks.farm_id AND user_id = tasks.creator_id) AS creator,
 	(SELECT person FROM farm_participants WHERE farm_id = tasks.farm_id AND user_id = tasks.assignee_id) AS assignee`
 
 func getTask(ctx context.Context, db postgres.Querier, id uuid.UUID) (api.Task, error) {

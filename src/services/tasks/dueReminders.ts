@@ -24,6 +24,6 @@ export function registerDueReminders(
 
     // While the state is being restored the store is incomplete, which would cancel valid reminders.
     lifecycle.restored.addListener(() => void store.subscribe(updateReminders));
-    // The system holds a limited number of reminders, so later ones are added as earlier ones pass.
+    // This covers a start after which no task changes.
     sync.addFetcher('tasks', updateReminders);
 }

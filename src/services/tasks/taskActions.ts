@@ -1,6 +1,7 @@
 import { max } from 'date-fns/max';
 
 import type { Task, TaskEventCreation } from '@api/schema';
+import { createEmitter, type Unsubscribe } from '@util/emitter';
 
 import type { CoreServices } from '../core/coreServices';
 import type { Command } from '../outbox/command';
@@ -16,6 +17,8 @@ export interface TaskActions {
     /** Resolves to the id of the outbox item. Discarding it within UNDO_PERIOD_MS undoes "markDone". */
     changeStatus(task: Task, action: StatusAction): Promise<string>;
     addComment(task: Task, text: string): Promise<void>;
+    /** The listener receives each task that is created on this phone. */
+    addCreationListener(listener: (task: Task) => void): Unsubscribe;
 }
 
 export const UNDO_PERIOD_MS = 5000;
@@ -36,6 +39,8 @@ export function createTaskActions(
     { clock, outbox, platform, profile }: CoreServices,
     command: Command<TaskChange>,
 ): TaskActions {
+    const creations = createEmitter<Task>();
+
     /** The estimated server time can lag behind a change that the user has already seen. */
     const getChangeTime = (task: Task): string => max([clock.getNowMs(), task.updatedAt]).toISOString();
 
@@ -56,6 +61,7 @@ export function createTaskActions(
     }
 
     return {
+        addCreationListener: creations.addListener,
         async createTask(fields) {
             const { me } = profile.store.getState();
             if (!me?.farm) throw new Error('createTask requires a signed-in member of a farm');
@@ -66,6 +72,7 @@ export function createTaskActions(
                 farmId: me.farm.id,
                 farmName: me.farm.name,
                 creatorId: me.user.id,
+                creator: { userId: me.user.id, displayName: me.user.displayName, colour: me.user.colour },
                 machineName: null,
                 status: 'open',
                 commentCount: 0,
@@ -78,6 +85,7 @@ export function createTaskActions(
                 { type: 'create', task },
                 { recordId: task.id, referencedIds: getLinkedIds(fields), createsRecord: true },
             );
+            await creations.emitEvent(task);
             return task.id;
         },
         async editTask(baseTask, fields) {

@@ -23,6 +23,10 @@ const FILTER_PREDICATES: Record<TaskFilter, (task: Task, userId: string) => bool
     done: (task) => isFinishedStatus(task.status),
 };
 
+export function matchesFilter(task: Task, filter: TaskFilter, userId: string): boolean {
+    return FILTER_PREDICATES[filter](task, userId);
+}
+
 /** Returns the non-empty sections of a chip: by due time for unfinished tasks, and by local day for finished ones. */
 export function buildTaskSections(
     tasks: LocalTask[],
@@ -30,7 +34,7 @@ export function buildTaskSections(
     userId: string,
     nowMs: number,
 ): TaskSection[] {
-    const matchingTasks = tasks.filter((task) => FILTER_PREDICATES[filter](task, userId));
+    const matchingTasks = tasks.filter((task) => matchesFilter(task, filter, userId));
     return filter === 'done' ? groupByFinishDay(matchingTasks, nowMs) : groupByDueTime(matchingTasks, nowMs);
 }
 

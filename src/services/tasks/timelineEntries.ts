@@ -1,7 +1,9 @@
 import type { TaskEvent } from '@api/schema';
 
-import type { DeliveryState } from '../outbox/deliveryState';
-import type { EditChange, TaskChange } from './taskChange';
+import { type DeliveryState, getDeliveryState } from '../outbox/deliveryState';
+import type { OutboxItem } from '../outbox/outboxItem';
+import { isPhotoUpload } from '../photos/pendingPhotos';
+import { type EditChange, isTaskChangeItem, type TaskChange } from './taskChange';
 
 /** An event of the server, or one that the phone expects from a change of its own. */
 export interface TimelineEntry extends Omit<TaskEvent, 'seq' | 'taskId' | 'task'> {
@@ -17,6 +19,16 @@ export function buildChangeEntries(change: TaskChange, actorId: string): Timelin
 
 export function buildPhotoEntry(photoId: string, at: string, actorId: string): TimelineEntry {
     return { id: photoId, kind: 'photo', value: photoId, at, actorId, actor: null };
+}
+
+/** Returns the entries of a task's unsent change or photo. */
+export function buildPendingEntries(item: OutboxItem): TimelineEntry[] {
+    const deliveryState = getDeliveryState(item);
+    if (isPhotoUpload(item)) {
+        return [{ ...buildPhotoEntry(item.payload.photo.id, item.createdAt, item.userId), deliveryState }];
+    }
+    const entries = isTaskChangeItem(item) ? buildChangeEntries(item.payload, item.userId) : [];
+    return entries.map((entry) => ({ ...entry, deliveryState }));
 }
 
 function buildEntryContents(change: TaskChange): EntryContent[] {
