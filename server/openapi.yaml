@@ -1041,13 +1041,14 @@ components:
     Task:
       type: object
       required:
-        [id, farmId, farmName, creatorId, assigneeId, assignee, title, notes, dueAt, placemarkId, machineId, machineName,
-         status, commentCount, version, createdAt, updatedAt, finishedAt]
+        [id, farmId, farmName, creatorId, creator, assigneeId, assignee, title, notes, dueAt, placemarkId, machineId,
+         machineName, status, commentCount, version, createdAt, updatedAt, finishedAt]
       properties:
         id: { type: string, format: uuid }
         farmId: { type: string, format: uuid }
         farmName: { type: string }
         creatorId: { type: string, format: uuid }
+        creator: { nullable: true, description: Null for a former member., allOf: [{ $ref: '#/components/schemas/Person' }] }
         assigneeId: { type: string, format: uuid }
         assignee: { nullable: true, description: Null for a former member., allOf: [{ $ref: '#/components/schemas/Person' }] }
         title: { type: string }

@@ -5,7 +5,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useConfirmation } from './useConfirmation';
 
 /** Asks before an editor with unsaved changes closes. Call the returned function after saving, before leaving. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+export function useDiscardGuard(hasUnsavedChanges: boolean, onDiscard?: () => void): () => void {
     const navigation = useNavigation();
     const requestConfirmation = useConfirmation();
     const isSavedRef = useRef(false);
@@ -20,7 +20,9 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
                 cancelLabel: 'Keep editing',
                 isDestructive: true,
             }));
-        if (canLeave) navigation.dispatch(data.action);
+        if (!canLeave) return;
+        if (!isSavedRef.current) onDiscard?.();
+        navigation.dispatch(data.action);
     });
 
     return () => {
