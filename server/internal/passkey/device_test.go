@@ -1,6 +1,10 @@
 package passkey_test
 
 import (
+	"bytes"
+	"crypto/ecdsa"
+	"crypto/elliptic"
+	"crypto/x509"
 	"encoding/json"
 	"testing"
 
@@ -26,8 +30,18 @@ func newDevice(t *testing.T, user *Client) *device {
 		user:          user,
 		relyingParty:  virtualwebauthn.RelyingParty{ID: "headland.test", Origin: "https://headland.test"},
 		authenticator: virtualwebauthn.NewAuthenticatorWithOptions(virtualwebauthn.AuthenticatorOptions{UserHandle: user.ID[:]}),
-		credential:    virtualwebauthn.NewCredential(virtualwebauthn.KeyTypeEC2),
+		credential:    newCredential(t),
 	}
+}
+
+// newCredential returns a credential with a random id and a fixed key. virtualwebauthn omits the leading zeros of a
+// key's coordinates, which makes 1 in 128 random keys invalid.
+func newCredential(t *testing.T) virtualwebauthn.Credential {
+	key, err := ecdsa.ParseRawPrivateKey(elliptic.P256(), bytes.Repeat([]byte{1}, 32))
+	require.NoError(t, err)
+	encodedKey, err := x509.MarshalPKCS8PrivateKey(key)
+	require.NoError(t, err)
+	return virtualwebauthn.NewCredentialWithImportedKey(virtualwebauthn.KeyTypeEC2, encodedKey)
 }
 
 // startWithRegisteredDevice starts a server on which a new user has one passkey.

@@ -1,7 +1,18 @@
+import { readResponse } from '@api/httpClient';
+import type { ProfileUpdate } from '@api/schema';
+
 import type { CoreServices } from '../core/coreServices';
 
-export type AccountService = object;
+export interface AccountService {
+    /** Needs a connection. */
+    updateProfile(update: ProfileUpdate): Promise<void>;
+}
 
-export function createAccountService<Dependencies extends CoreServices>(_dependencies: Dependencies): AccountService {
-    return {};
+export function createAccountService({ api, profile }: CoreServices): AccountService {
+    return {
+        async updateProfile(update) {
+            await readResponse(api.PATCH('/me', { body: update }));
+            await profile.refreshProfile();
+        },
+    };
 }

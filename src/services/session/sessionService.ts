@@ -1,4 +1,6 @@
-import { hasErrorCode } from '@api/errors';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { ConnectionError, hasErrorCode } from '@api/errors';
 import { createHttpClient, type HttpClient, readResponse } from '@api/httpClient';
 import type { Session } from '@api/schema';
 import { coalesceCalls } from '@util/coalesceCalls';
@@ -6,11 +8,15 @@ import { coalesceCalls } from '@util/coalesceCalls';
 import type { CoreServices } from '../core/coreServices';
 
 export interface SessionService {
+    /** hasExpired is true from the refusal of a token until the next sign-in. */
+    store: StoreApi<{ hasExpired: boolean }>;
     requestCode(email: string): Promise<void>;
     verifyCode(email: string, code: string): Promise<void>;
     startSession(session: Session): Promise<void>;
     /** Ends the session at once, also offline, and discards unsent changes. */
     signOut(): Promise<void>;
+    /** Deletes the account on the server, and then everything of it on this phone. */
+    deleteAccount(): Promise<void>;
     /** Ends a session whose token the server refused. The outbox is kept for the same user's next sign-in. */
     expireSession(): Promise<void>;
     /** Tells the server of sign-outs that it has not yet received. Never rejects for lack of a connection. */
@@ -24,10 +30,13 @@ type Dependencies = Pick<
 
 export function createSessionService(dependencies: Dependencies): SessionService {
     const { platform, api, cache, credentials, profile, outbox, lifecycle } = dependencies;
+    const store = cache.createStore('session', { hasExpired: false }, { scope: 'device' });
     // A code is single-use. If the connection fails after its verification, the retry continues from here.
     let verification: { email: string; code: string; session: Session } | null = null;
+    // A deletion revokes the token. The phone can learn that before the reply arrives, or instead of a lost reply.
+    let isDeletionPending = false;
 
-    function createClientWithToken(token: string): HttpClient {
+    function createClientWithToken(token: string | null): HttpClient {
         return createHttpClient({ network: platform.network, getToken: () => token });
     }
 
@@ -36,17 +45,24 @@ export function createSessionService(dependencies: Dependencies): SessionService
         await outbox.discardItems((item) => item.userId !== me.user.id);
         await cache.resetStores('account', 'farm');
         profile.store.setState({ me });
+        store.setState({ hasExpired: false });
+        isDeletionPending = false;
         await cache.flushChanges();
         await credentials.updateTokens({ token });
         await lifecycle.sessionStarted.emitEvent();
     }
 
-    async function endSession(tokensToRevoke: string[]): Promise<void> {
+    async function endSession(tokensToRevoke: string[] = credentials.store.getState().tokensToRevoke): Promise<void> {
         await Promise.all([
             credentials.updateTokens({ token: null, tokensToRevoke }),
             lifecycle.sessionEnding.emitEvent(),
         ]);
         await cache.resetStores('account', 'farm');
+    }
+
+    async function endSessionAndDiscardOutbox(tokensToRevoke?: string[]): Promise<void> {
+        await endSession(tokensToRevoke);
+        await outbox.discardItems(() => true);
     }
 
     const revokeEndedSessions = coalesceCalls(async () => {
@@ -61,7 +77,13 @@ export function createSessionService(dependencies: Dependencies): SessionService
         }
     });
 
+    lifecycle.restored.addListener(async () => {
+        // The app was killed after a session ended and before its cache was cleared.
+        if (credentials.getToken() === null && profile.getUserId() !== null) await endSession();
+    });
+
     return {
+        store,
         requestCode: (email) => readResponse(api.POST('/auth/code/request', { body: { email } })),
         async verifyCode(email, code) {
             if (verification?.email !== email || verification.code !== code) {
@@ -74,13 +96,24 @@ export function createSessionService(dependencies: Dependencies): SessionService
         startSession,
         async signOut() {
             const { token, tokensToRevoke } = credentials.store.getState();
-            await endSession(token ? [...tokensToRevoke, token] : tokensToRevoke);
-            await outbox.discardItems(() => true);
+            await endSessionAndDiscardOutbox(token ? [...tokensToRevoke, token] : tokensToRevoke);
             void revokeEndedSessions();
         },
+        async deleteAccount() {
+            isDeletionPending = true;
+            try {
+                await readResponse(createClientWithToken(credentials.getToken()).DELETE('/me'));
+            } catch (error) {
+                isDeletionPending = error instanceof ConnectionError;
+                throw error;
+            }
+            await endSessionAndDiscardOutbox();
+        },
         async expireSession() {
-            const { token, tokensToRevoke } = credentials.store.getState();
-            if (token) await endSession(tokensToRevoke);
+            if (credentials.getToken() === null) return;
+            if (isDeletionPending) return endSessionAndDiscardOutbox();
+            store.setState({ hasExpired: true });
+            await endSession();
         },
         revokeEndedSessions,
     };
