@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 
 import { useStore } from 'zustand';
 
+import { useEntryStep } from '@hooks/useEntryStep';
 import { useServices } from '@hooks/useServices';
 import { MeContext } from '@providers/MeContext';
 
 import NavigationRoot from './NavigationRoot';
 import OnboardingNavigator from './OnboardingNavigator';
-import { SIGN_IN_ROUTES } from './routes';
+import { ENTRY_ROUTES, SIGN_IN_ROUTES } from './routes';
 import TabNavigator from './TabNavigator';
 
 export default function RootNavigator(): ReactElement {
@@ -18,9 +19,17 @@ export default function RootNavigator(): ReactElement {
     if (!isSignedIn || !me) return <OnboardingNavigator routes={SIGN_IN_ROUTES} />;
     return (
         <MeContext value={me}>
-            <NavigationRoot key={me.farm?.id}>
-                <TabNavigator />
-            </NavigationRoot>
+            <SignedInNavigator key={me.farm?.id} />
         </MeContext>
+    );
+}
+
+function SignedInNavigator(): ReactElement {
+    const step = useEntryStep();
+    if (step !== 'tabs') return <OnboardingNavigator key={step} routes={ENTRY_ROUTES[step]} />;
+    return (
+        <NavigationRoot>
+            <TabNavigator />
+        </NavigationRoot>
     );
 }

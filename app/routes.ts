@@ -7,8 +7,12 @@ import { CHAT_ROUTES } from '@screens/chat/routes';
 import { FRIEND_ROUTES } from '@screens/friends/routes';
 import { MACHINE_ROUTES } from '@screens/machines/routes';
 import MapScreen from '@screens/map/MapScreen';
+import AccountLoadingScreen from '@screens/onboarding/AccountLoadingScreen';
+import DepartureScreen from '@screens/onboarding/DepartureScreen';
+import ProviderScreen from '@screens/onboarding/ProviderScreen';
 import SignInCodeScreen from '@screens/onboarding/SignInCodeScreen';
 import SignInScreen from '@screens/onboarding/SignInScreen';
+import WelcomeScreen from '@screens/onboarding/WelcomeScreen';
 import { OUTBOX_ROUTES } from '@screens/outbox/routes';
 import PlacemarkListScreen from '@screens/placemarks/PlacemarkListScreen';
 import { PLACEMARK_ROUTES } from '@screens/placemarks/routes';
@@ -21,6 +25,12 @@ import TaskListScreen from '@screens/tasks/TaskListScreen';
 export type RouteTable = Record<string, ComponentType<never>>;
 
 export const SIGN_IN_ROUTES = { SignIn: SignInScreen, SignInCode: SignInCodeScreen };
+
+export const ENTRY_ROUTES = {
+    departure: { Departure: DepartureScreen },
+    loadingFriendships: { AccountLoading: AccountLoadingScreen },
+    farmSetup: { Welcome: WelcomeScreen, Provider: ProviderScreen },
+};
 
 // Every tab can push these, so a link from a task to its placemark keeps the way back.
 const PUSHED_ROUTES = {
@@ -56,6 +66,9 @@ type TabParamList = { [Name in TabName]: NavigatorScreenParams<ParamList<(typeof
 
 declare global {
     namespace ReactNavigation {
-        interface RootParamList extends ParamList<typeof SIGN_IN_ROUTES & typeof PUSHED_ROUTES>, TabParamList {}
+        interface RootParamList
+            extends
+                ParamList<typeof SIGN_IN_ROUTES & typeof ENTRY_ROUTES.farmSetup & typeof PUSHED_ROUTES>,
+                TabParamList {}
     }
 }

@@ -1,7 +1,8 @@
 /** The JSON form of a WebAuthn dictionary, with base64url strings for binary values. */
 export type WebAuthnJson = Record<string, unknown>;
 
-export type PasskeyFailure = 'cancelled' | 'noPasskey' | 'alreadyRegistered' | 'biometricsUnavailable' | 'unsupported' | 'unknown';
+export type PasskeyFailure =
+    'cancelled' | 'noPasskey' | 'alreadyRegistered' | 'biometricsUnavailable' | 'unsupported' | 'unknown';
 
 export type PasskeyResult = { credential: WebAuthnJson } | { failure: PasskeyFailure };
 

@@ -21,13 +21,17 @@ export function createPreviewPasskeyClient(): PasskeyClient {
         createCredential: (options: unknown) =>
             runCeremony(() =>
                 navigator.credentials.create({
-                    publicKey: PublicKeyCredential.parseCreationOptionsFromJSON(options as PublicKeyCredentialCreationOptionsJSON),
+                    publicKey: PublicKeyCredential.parseCreationOptionsFromJSON(
+                        options as PublicKeyCredentialCreationOptionsJSON,
+                    ),
                 }),
             ),
         getAssertion: (options: unknown) =>
             runCeremony(() =>
                 navigator.credentials.get({
-                    publicKey: PublicKeyCredential.parseRequestOptionsFromJSON(options as PublicKeyCredentialRequestOptionsJSON),
+                    publicKey: PublicKeyCredential.parseRequestOptionsFromJSON(
+                        options as PublicKeyCredentialRequestOptionsJSON,
+                    ),
                 }),
             ),
     };

@@ -1,22 +1,25 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { useStore } from 'zustand';
 
 import { describeError } from '@api/errors';
 import { createTextSchema } from '@api/textSchema';
 import appIcon from '@assets/images/icon.png';
-import heroImage from '@assets/images/sign-in-hero.png';
 import AppText from '@components/AppText';
 import Button from '@components/Button';
 import FormTextField from '@components/FormTextField';
-import Screen from '@components/Screen';
 import { useServices } from '@hooks/useServices';
 import { RADII, SPACING } from '@util/theme';
+
+import ExpiredSessionBanner from './ExpiredSessionBanner';
+import HeroLayout from './HeroLayout';
+import PasskeySignIn from './PasskeySignIn';
 
 const MALFORMED_EMAIL_TEXT = 'Enter an address like name@farm.com';
 
@@ -30,13 +33,10 @@ const FORM_SCHEMA = z.object({
     email: createTextSchema('Email', 'Enter your e-mail address').regex(/^[^\s@]+@[^\s@]+$/, MALFORMED_EMAIL_TEXT),
 });
 
-/** The height that the form needs. The picture takes the rest, within its limits. */
-const FORM_HEIGHT = 520;
-
 export default function SignInScreen(): ReactElement {
     const { session, platform } = useServices();
     const navigation = useNavigation();
-    const { height: windowHeight } = useWindowDimensions();
+    const hasExpired = useStore(session.store, (state) => state.hasExpired);
     const { control, handleSubmit, setError, formState } = useForm({
         resolver: zodResolver(FORM_SCHEMA),
         defaultValues: { email: '' },
@@ -52,51 +52,44 @@ export default function SignInScreen(): ReactElement {
     });
 
     return (
-        <Screen isFullBleed>
-            <ScrollView keyboardShouldPersistTaps='handled' bounces={false} contentContainerStyle={styles.content}>
-                <Image
-                    source={heroImage}
-                    accessibilityLabel=''
-                    style={[styles.hero, { height: windowHeight - FORM_HEIGHT }]}
-                />
-                <View style={styles.form}>
-                    <View style={styles.brand}>
-                        <Image source={appIcon} accessibilityLabel='' style={styles.icon} />
-                        <AppText role='heading' variant='largeTitle'>
-                            Headland
-                        </AppText>
-                    </View>
-                    <AppText variant='heading' weight='regular' color='muted'>
-                        Your team, machines and tasks on one map. Fewer phone calls.
-                    </AppText>
-                    <FormTextField
-                        control={control}
-                        name='email'
-                        label='E-mail'
-                        icon='mail-outline'
-                        placeholder='name@farm.com'
-                        inputMode='email'
-                        autoComplete='email'
-                        autoCapitalize='none'
-                        autoCorrect={false}
-                        enterKeyHint='send'
-                        onSubmitEditing={() => requestCode()}
-                    />
-                    <Button label='Send me a code' onPress={requestCode} isBusy={formState.isSubmitting} />
-                    {platform.SignInFooter && <platform.SignInFooter />}
-                    <AppText variant='label' color='muted' isCentered style={styles.footnote}>
-                        New here? Your first code creates your account.
-                    </AppText>
-                </View>
-            </ScrollView>
-        </Screen>
+        <HeroLayout>
+            <View style={styles.brand}>
+                <Image source={appIcon} accessibilityLabel='' style={styles.icon} />
+                <AppText role='heading' variant='largeTitle'>
+                    Headland
+                </AppText>
+            </View>
+            {hasExpired ? (
+                <ExpiredSessionBanner />
+            ) : (
+                <AppText variant='heading' weight='regular' color='muted'>
+                    Your team, machines and tasks on one map. Fewer phone calls.
+                </AppText>
+            )}
+            <FormTextField
+                control={control}
+                name='email'
+                label='E-mail'
+                icon='mail-outline'
+                placeholder='name@farm.com'
+                inputMode='email'
+                autoComplete='email'
+                autoCapitalize='none'
+                autoCorrect={false}
+                enterKeyHint='send'
+                onSubmitEditing={() => requestCode()}
+            />
+            <Button label='Send me a code' onPress={requestCode} isBusy={formState.isSubmitting} />
+            <PasskeySignIn />
+            {platform.SignInFooter && <platform.SignInFooter />}
+            <AppText variant='label' color='muted' isCentered style={styles.footnote}>
+                New here? Your first code creates your account.
+            </AppText>
+        </HeroLayout>
     );
 }
 
 const styles = StyleSheet.create({
-    content: { flexGrow: 1 },
-    hero: { minHeight: 140, maxHeight: 360 },
-    form: { flexGrow: 1, gap: SPACING.l, padding: SPACING.xl, paddingBottom: SPACING.m },
     brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.m },
     icon: { width: 48, height: 48, borderRadius: RADII.tile },
     footnote: { marginTop: 'auto' },

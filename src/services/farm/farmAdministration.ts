@@ -1,29 +1,36 @@
 import { type PendingResponse, readResponse } from '@api/httpClient';
-import type { Role } from '@api/schema';
 
 import type { CoreServices } from '../core/coreServices';
+import type { MemberAction } from './memberActions';
 
 export interface FarmAdministration {
-    changeRole(farmId: string, userId: string, role: Role): Promise<void>;
-    /** Also replaces the invite code. */
-    removeMember(farmId: string, userId: string): Promise<void>;
-    transferFarm(farmId: string, userId: string): Promise<void>;
+    applyMemberAction(farmId: string, userId: string, action: MemberAction): Promise<void>;
     replaceInviteCode(farmId: string): Promise<void>;
 }
 
 export function createFarmAdministration({ api, sync }: CoreServices): FarmAdministration {
-    async function applyChange(pendingResponse: PendingResponse<unknown>): Promise<void> {
-        await readResponse(pendingResponse);
-        await Promise.all([sync.refreshCollection('me'), sync.refreshCollection('members')]);
+    function sendMemberAction(farmId: string, userId: string, action: MemberAction): PendingResponse<unknown> {
+        const params = { path: { farmId, userId } };
+        switch (action) {
+            case 'promote':
+                return api.PATCH('/farms/{farmId}/members/{userId}', { params, body: { role: 'admin' } });
+            case 'demote':
+                return api.PATCH('/farms/{farmId}/members/{userId}', { params, body: { role: 'member' } });
+            case 'transferOwnership':
+                return api.PUT('/farms/{farmId}/owner', { params, body: { userId } });
+            case 'remove':
+                return api.DELETE('/farms/{farmId}/members/{userId}', { params });
+        }
     }
 
     return {
-        changeRole: (farmId, userId, role) =>
-            applyChange(api.PATCH('/farms/{farmId}/members/{userId}', { params: { path: { farmId, userId } }, body: { role } })),
-        removeMember: (farmId, userId) =>
-            applyChange(api.DELETE('/farms/{farmId}/members/{userId}', { params: { path: { farmId, userId } } })),
-        transferFarm: (farmId, userId) =>
-            applyChange(api.PUT('/farms/{farmId}/owner', { params: { path: { farmId } }, body: { userId } })),
-        replaceInviteCode: (farmId) => applyChange(api.POST('/farms/{farmId}/invite-code', { params: { path: { farmId } } })),
+        async applyMemberAction(farmId, userId, action) {
+            await readResponse(sendMemberAction(farmId, userId, action));
+            await Promise.all([sync.refreshCollection('me'), sync.refreshCollection('members')]);
+        },
+        async replaceInviteCode(farmId) {
+            await readResponse(api.POST('/farms/{farmId}/invite-code', { params: { path: { farmId } } }));
+            await sync.refreshCollection('me');
+        },
     };
 }

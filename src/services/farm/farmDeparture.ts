@@ -21,7 +21,11 @@ export interface FarmDeparture {
 }
 
 export function createFarmDeparture({ api, cache, lifecycle, outbox, profile }: CoreServices): FarmDeparture {
-    const departureStore = cache.createStore<{ departure: Departure | null }>('departure', { departure: null }, { scope: 'account' });
+    const departureStore = cache.createStore<{ departure: Departure | null }>(
+        'departure',
+        { departure: null },
+        { scope: 'account' },
+    );
     let isVoluntary = false;
 
     async function endMembership(pendingResponse: PendingResponse<unknown>): Promise<void> {

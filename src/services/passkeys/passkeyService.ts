@@ -17,7 +17,10 @@ export interface PasskeyService {
 const FAILURE_NOTICES: Record<Exclude<PasskeyFailure, 'cancelled'>, { title: string; text: string }> = {
     noPasskey: { title: 'No passkey on this phone', text: 'Sign in with a code, then add a passkey under More.' },
     alreadyRegistered: { title: 'This phone already has your passkey', text: 'Use it the next time you sign in.' },
-    biometricsUnavailable: { title: 'Passkeys need Face ID or Touch ID', text: 'Turn it on in Settings, then try again.' },
+    biometricsUnavailable: {
+        title: 'Passkeys need Face ID or Touch ID',
+        text: 'Turn it on in Settings, then try again.',
+    },
     unsupported: { title: 'This phone cannot use passkeys', text: 'You can always sign in with a code.' },
     unknown: { title: 'The passkey did not work', text: 'Try again. You can always sign in with a code.' },
 };
