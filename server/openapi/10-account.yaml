@@ -2,7 +2,7 @@ paths:
   /auth/sign-out:
     post:
       operationId: signOut
-      summary: Revokes the calling token, closes its sockets and ends the sharing that it turned on.
+      summary: Revokes the calling token, closes its sockets and ends the sharing and machine session that it started.
       responses:
         '204': { description: The token is revoked. }
         default: { $ref: '#/components/responses/Error' }

@@ -8,7 +8,8 @@ const FAILURES_BY_ERROR_NAME: Record<string, PasskeyFailure> = {
 
 async function runCeremony(requestCredential: () => Promise<Credential | null>): Promise<PasskeyResult> {
     try {
-        return { credential: ((await requestCredential()) as PublicKeyCredential).toJSON() };
+        const credential = (await requestCredential()) as PublicKeyCredential;
+        return { credential: { ...credential.toJSON() } };
     } catch (error) {
         return { failure: FAILURES_BY_ERROR_NAME[(error as Error).name] ?? 'unknown' };
     }

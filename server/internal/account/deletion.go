@@ -12,6 +12,11 @@ import (
 	"headland/internal/auth"
 	"headland/internal/farm"
 	"headland/internal/feature"
+	"headland/internal/friend"
+	"headland/internal/passkey"
+	"headland/internal/placemark"
+	"headland/internal/push"
+	"headland/internal/task"
 	"headland/internal/user"
 )
 
@@ -35,6 +40,15 @@ func (s *Service) deleteAccount(ctx context.Context, tx pgx.Tx, userID uuid.UUID
 		return err
 	}
 	if err := s.leaveCurrentFarm(ctx, tx, userID); err != nil {
+		return err
+	}
+	if err := friend.EndUserFriendships(ctx, tx, userID); err != nil {
+		return err
+	}
+	if err := task.TransferCreatedTasks(ctx, tx, userID); err != nil {
+		return err
+	}
+	if err := placemark.TransferCreatedPlacemarks(ctx, tx, userID); err != nil {
 		return err
 	}
 	if err := deletePersonalData(ctx, tx, account); err != nil {
@@ -81,6 +95,12 @@ func (s *Service) leaveCurrentFarm(ctx context.Context, tx pgx.Tx, userID uuid.U
 
 func deletePersonalData(ctx context.Context, tx pgx.Tx, account api.User) error {
 	if err := user.AnonymizeByID(ctx, tx, account.ID); err != nil {
+		return err
+	}
+	if err := push.DeleteUserNotifications(ctx, tx, account.ID); err != nil {
+		return err
+	}
+	if err := passkey.DeleteUserPasskeys(ctx, tx, account.ID); err != nil {
 		return err
 	}
 	return auth.DeleteCredentials(ctx, tx, account)

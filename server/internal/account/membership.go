@@ -11,6 +11,8 @@ import (
 	"headland/internal/farm"
 	"headland/internal/feature"
 	"headland/internal/location"
+	"headland/internal/push"
+	"headland/internal/track"
 )
 
 // RemoveMember ends the membership of userID: the caller leaves, or an admin removes another member. A removal also
@@ -77,6 +79,12 @@ func (s *Service) endMembership(ctx context.Context, tx pgx.Tx, farmID, userID u
 		return err
 	}
 	if err := location.EndSharing(ctx, tx, userID); err != nil {
+		return err
+	}
+	if err := track.EndDriverSession(ctx, tx, userID, s.Clock.Now()); err != nil {
+		return err
+	}
+	if err := push.DeleteFarmNotifications(ctx, tx, farmID, userID); err != nil {
 		return err
 	}
 	if err := farm.DeleteMembership(ctx, tx, userID); err != nil {

@@ -15,6 +15,7 @@ import (
 	"headland/internal/feature"
 	"headland/internal/location"
 	"headland/internal/postgres"
+	"headland/internal/track"
 	"headland/internal/user"
 )
 
@@ -62,14 +63,26 @@ func (s *Service) UpdateProfile(ctx context.Context, caller feature.Caller, upda
 	})
 }
 
-// SignOut ends the sharing that the caller's token turned on and revokes the token.
+// SignOut ends the sharing that the caller's token turned on, with its machine session, and revokes the token.
 func (s *Service) SignOut(ctx context.Context, caller feature.Caller) error {
 	return pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
 		if err := location.EndSharingOfToken(ctx, tx, caller); err != nil {
 			return err
 		}
+		if err := s.endSessionUnlessSharing(ctx, tx, caller.UserID); err != nil {
+			return err
+		}
 		return auth.RevokeToken(ctx, tx, caller.UserID, caller.TokenID)
 	})
+}
+
+// endSessionUnlessSharing frees the user's machine, unless another of their phones is sharing and so is recording.
+func (s *Service) endSessionUnlessSharing(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
+	membership, err := farm.GetMembership(ctx, tx, userID)
+	if err != nil || membership.SharingOn {
+		return postgres.ReplaceNoRows(err, nil)
+	}
+	return track.EndDriverSession(ctx, tx, userID, s.Clock.Now())
 }
 
 func publishParticipantChanges(ctx context.Context, tx pgx.Tx, farmIDs []uuid.UUID) error {

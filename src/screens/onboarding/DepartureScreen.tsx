@@ -11,9 +11,11 @@ import Screen from '@components/Screen';
 import ScreenIntroduction from '@components/ScreenIntroduction';
 import { useAction } from '@hooks/useAction';
 import { useServices } from '@hooks/useServices';
-import UnsentItemList from '@screens/outbox/UnsentItemList';
+import { useUnsentCounts } from '@hooks/useUnsentCounts';
 import { formatCount } from '@util/text';
 import { SPACING } from '@util/theme';
+
+import UnsentItemList from '../outbox/UnsentItemList';
 
 const FACTS: Fact[] = [
     { icon: 'eye-off', text: 'Your phone has stopped sending your location' },
@@ -26,10 +28,11 @@ export default function DepartureScreen(): ReactElement | null {
     const { farm, outbox } = useServices();
     const departure = useStore(farm.departureStore, (state) => state.departure);
     const unsentItems = useStore(outbox.store, (state) => state.items);
+    const { totalCount } = useUnsentCounts();
     const acknowledgement = useAction(farm.acknowledgeDeparture);
     if (!departure) return null;
 
-    const hasUnsentItems = unsentItems.length > 0;
+    const hasUnsentItems = totalCount > 0;
     return (
         <Screen>
             <ScrollView contentContainerStyle={styles.content}>
@@ -47,7 +50,7 @@ export default function DepartureScreen(): ReactElement | null {
                     <>
                         <Banner
                             icon='alert-circle'
-                            title={`${formatCount(unsentItems.length, 'change')} could not be sent`}
+                            title={`${formatCount(totalCount, 'change')} could not be sent`}
                             text='Copy what you want to keep before you continue.'
                             style={styles.banner}
                         />

@@ -5,7 +5,7 @@ import { FORMER_MEMBER_NAME } from '@util/text';
 
 interface MemberActionTexts {
     /** Its icon and confirmLabel also label the row that offers the action. */
-    confirmation: Confirmation & { icon: IconSource };
+    confirmation: Omit<Confirmation, 'icon'> & { icon: IconSource };
     successTitle: string;
 }
 
