@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useColors } from '@hooks/useColors';
@@ -17,11 +17,13 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'onFo
     characterLimit?: number;
     errorText?: string;
     icon?: IconSource;
+    /** A button beside the input. */
+    action?: ReactNode;
     ref?: Ref<TextInput>;
 }
 
 export default function TextField(props: TextFieldProps): ReactElement {
-    const { label, hint, characterLimit, errorText, icon, style, ...inputProps } = props;
+    const { label, hint, characterLimit, errorText, icon, action, style, ...inputProps } = props;
     const colors = useColors();
     const [isFocused, setIsFocused] = useState(false);
 
@@ -40,18 +42,21 @@ export default function TextField(props: TextFieldProps): ReactElement {
                 hint={showsCounter ? `${characterCount} / ${characterLimit}` : hint}
                 hintColor={showsCounter && characterCount > characterLimit ? 'danger' : 'muted'}
             />
-            <View style={[styles.box, boxColors]}>
-                {icon && <Icon source={icon} color={colors.muted} />}
-                <TextInput
-                    aria-label={label}
-                    maxFontSizeMultiplier={MAX_FONT_SCALE}
-                    placeholderTextColor={colors.muted}
-                    cursorColor={colors.primary}
-                    onFocus={() => setIsFocused(true)}
-                    onBlur={() => setIsFocused(false)}
-                    style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }, style]}
-                    {...inputProps}
-                />
+            <View style={styles.row}>
+                <View style={[styles.box, boxColors]}>
+                    {icon && <Icon source={icon} color={colors.muted} />}
+                    <TextInput
+                        aria-label={label}
+                        maxFontSizeMultiplier={MAX_FONT_SCALE}
+                        placeholderTextColor={colors.muted}
+                        cursorColor={colors.primary}
+                        onFocus={() => setIsFocused(true)}
+                        onBlur={() => setIsFocused(false)}
+                        style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }, style]}
+                        {...inputProps}
+                    />
+                </View>
+                {action}
             </View>
             <FieldError text={errorText} />
         </View>
@@ -60,7 +65,9 @@ export default function TextField(props: TextFieldProps): ReactElement {
 
 const styles = StyleSheet.create({
     field: { gap: SPACING.s },
+    row: { flexDirection: 'row', gap: SPACING.s },
     box: {
+        flex: 1,
         flexDirection: 'row',
         alignItems: 'center',
         gap: SPACING.s,
