@@ -29,6 +29,9 @@ func NewService(dependencies feature.Dependencies) *Service {
 // CreateFarm creates a farm with the caller as its owner and admin.
 func (s *Service) CreateFarm(ctx context.Context, caller feature.Caller, name string) (api.Farm, error) {
 	return postgres.RunTransaction(ctx, s.Pool, func(tx pgx.Tx) (api.Farm, error) {
+		if _, err := user.LockByID(ctx, tx, caller.UserID); err != nil {
+			return api.Farm{}, err
+		}
 		farm, err := insertFarm(ctx, tx, name, shortcode.GenerateAlphanumeric(), caller.UserID, s.Clock.Now())
 		if err != nil {
 			return api.Farm{}, err
@@ -52,6 +55,9 @@ func (s *Service) JoinFarm(ctx context.Context, caller feature.Caller, inviteCod
 		if farm, err = getFarmByInviteCode(ctx, tx, inviteCode); err != nil {
 			return api.Farm{}, err
 		}
+		if _, err := user.LockByID(ctx, tx, caller.UserID); err != nil {
+			return api.Farm{}, err
+		}
 		// Membership supersedes a friendship with the same farm.
 		if err := deleteFriendship(ctx, tx, farm.ID, caller.UserID); err != nil {
 			return api.Farm{}, err
@@ -69,9 +75,6 @@ func (s *Service) ListMembers(ctx context.Context, caller feature.Caller, farmID
 }
 
 func (s *Service) addMember(ctx context.Context, tx pgx.Tx, farmID, userID uuid.UUID, role api.Role) error {
-	if _, err := user.LockByID(ctx, tx, userID); err != nil {
-		return err
-	}
 	err := insertMembership(ctx, tx, farmID, userID, role, s.Clock.Now())
 	if postgres.ViolatesConstraint(err, "memberships_pkey") {
 		return apperror.NewConflict("already_in_farm", "user %s already belongs to a farm", userID)

@@ -31,7 +31,8 @@ func GetByID(ctx context.Context, db postgres.Querier, id uuid.UUID) (api.User, 
 	return queryUser(ctx, db, `SELECT `+columns+` FROM users WHERE id = $1 AND email IS NOT NULL`, id)
 }
 
-// LockByID is GetByID, and prevents the deletion of the account until tx ends. Call it after any farm's lock.
+// LockByID is GetByID, and prevents the deletion of the account until tx ends. To avoid a deadlock, call it after
+// any farm's lock and before inserting a row that references the user.
 func LockByID(ctx context.Context, tx pgx.Tx, id uuid.UUID) (api.User, error) {
 	return queryUser(ctx, tx, `SELECT `+columns+` FROM users WHERE id = $1 AND email IS NOT NULL FOR NO KEY UPDATE`, id)
 }

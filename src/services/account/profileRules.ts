@@ -7,18 +7,18 @@ export const PROFILE_SCHEMA = z.object({
     colour: z.string(),
 });
 
-/** The palette from which the server assigns colours, with the name that a screen reader announces for each. */
-export const MEMBER_COLOUR_NAMES: Record<string, string> = {
-    '#1F6FD0': 'Blue',
-    '#C2410C': 'Orange',
-    '#7C3AC8': 'Violet',
-    '#0B7A85': 'Teal',
-    '#BE2A6B': 'Pink',
-    '#4F46C9': 'Indigo',
-    '#3F7A1C': 'Green',
-    '#9A5B00': 'Ochre',
-    '#A62BA8': 'Magenta',
-    '#B42332': 'Red',
-    '#0B6A9E': 'Steel blue',
-    '#7A5340': 'Brown',
+/** The palette from which the server assigns colours, by accessible name. */
+export const MEMBER_COLOURS = {
+    Blue: '#1F6FD0',
+    Orange: '#C2410C',
+    Violet: '#7C3AC8',
+    Teal: '#0B7A85',
+    Pink: '#BE2A6B',
+    Indigo: '#4F46C9',
+    Green: '#3F7A1C',
+    Ochre: '#9A5B00',
+    Magenta: '#A62BA8',
+    Red: '#B42332',
+    'Steel blue': '#0B6A9E',
+    Brown: '#7A5340',
 };
