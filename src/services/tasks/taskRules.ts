@@ -40,5 +40,5 @@ export function getAllowedActions(task: Task, { user, membership }: Me): TaskAct
     const actions: TaskAction[] = ['read', 'comment', 'addPhoto', 'edit', ...STATUS_ACTIONS[task.status]];
     const isManager = membership?.farmId === task.farmId && (membership.role === 'admin' || task.creatorId === user.id);
     if (isManager) return actions;
-    return task.assigneeId === user.id ? actions.filter((action) => !MANAGER_ACTIONS.includes(action)) : [];
+    return task.assignee?.userId === user.id ? actions.filter((action) => !MANAGER_ACTIONS.includes(action)) : [];
 }
