@@ -21,7 +21,7 @@ export function applyPendingMessages(chat: Chat, messages: Message[], outboxItem
         .filter(isMessageItem)
         .filter(({ recordId, payload }) => isTargetOfChat(payload.target, chat) && !storedIds.has(recordId))
         .map(({ payload }) => payload.content);
-    const localMessages = [...messages, ...unsentContents].map((content): LocalMessage => {
+    const localMessages = [...unsentContents, ...messages].map((content): LocalMessage => {
         const outboxItem = firstItemsByRecordId.get(content.id);
         return { content, outboxItem, deliveryState: outboxItem && getDeliveryState(outboxItem) };
     });
