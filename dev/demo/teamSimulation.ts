@@ -1,36 +1,71 @@
+import { subMinutes } from 'date-fns/subMinutes';
+
+import { hasErrorCode } from '@api/errors';
 import { readResponse } from '@api/httpClient';
+import type { Coordinates } from '@util/geo';
 
+import type { ApiUser } from '../apiUser';
 import demoData from './assets/farm.json';
+import { convertPosition, DEMO_DRIVES } from './demoDrive';
 import type { DemoFarm } from './demoPeople';
+import { seedFinishedTracks } from './seedFinishedTracks';
+import { createSimulatedDriver, type DriverPlan } from './simulatedDriver';
 
-export const SIMULATION_STEP_MS = 3000;
+export { SIMULATION_STEP_MS } from './demoDrive';
 
 export interface TeamSimulation {
-    /** Moves the teammates on by SIMULATION_STEP_MS. */
+    /** Moves the teammates on by at least SIMULATION_STEP_MS. */
     advanceStep(): Promise<void>;
 }
 
-/** Turns the workers' sharing on and puts them on the map. */
-export async function startTeamSimulation({ tom, maria, jonas, lena }: DemoFarm): Promise<TeamSimulation> {
+interface SimulatedWorker {
+    apiUser: ApiUser;
+    speedMps: number;
+    fixAgeMinutes: number;
+    advancePosition(): Promise<Coordinates>;
+}
+
+const DRIVER_PLANS: DriverPlan[] = [
+    { person: 'tom', machineKey: 'combine', drive: DEMO_DRIVES.harvest, initialDistanceM: 4200 },
+    { person: 'maria', machineKey: 'firstTractor', drive: DEMO_DRIVES.haulage, initialDistanceM: 3760 },
+];
+
+function createDrivingWorker(demoFarm: DemoFarm, plan: DriverPlan): SimulatedWorker {
+    const { advancePosition } = createSimulatedDriver(demoFarm, plan);
+    return { apiUser: demoFarm[plan.person], speedMps: plan.drive.speedMps, fixAgeMinutes: 0, advancePosition };
+}
+
+function createStationaryWorker(apiUser: ApiUser, position: number[], fixAgeMinutes: number): SimulatedWorker {
+    return { apiUser, speedMps: 0, fixAgeMinutes, advancePosition: async () => convertPosition(position) };
+}
+
+/** The demo's user can remove a worker from the farm, or sign in as one and take over the sharing. */
+function ignoreLostAccess(error: unknown): void {
+    if (!hasErrorCode(error, 'forbidden', 'not_found', 'sharing_off', 'unauthorized')) throw error;
+}
+
+async function advanceWorker({ apiUser, speedMps, fixAgeMinutes, advancePosition }: SimulatedWorker): Promise<void> {
+    const position = await advancePosition();
+    const recordedAt = subMinutes(new Date(), fixAgeMinutes).toISOString();
+    await readResponse(apiUser.api.POST('/locations', { body: { ...position, accuracyM: 4, speedMps, recordedAt } }));
+}
+
+/** Turns the workers' sharing on and puts them on the map, Tom and Maria in machine sessions. */
+export async function startTeamSimulation(demoFarm: DemoFarm): Promise<TeamSimulation> {
     const workers = [
-        { apiUser: tom, position: demoData.positions['Tom Keller'], ageMinutes: 0, speedMps: 1.7 },
-        { apiUser: maria, position: demoData.positions['Maria Silva'], ageMinutes: 0, speedMps: 4 },
-        { apiUser: jonas, position: demoData.positions['Jonas Weber'], ageMinutes: 2, speedMps: 0 },
-        { apiUser: lena, position: demoData.positions['Lena Novak'], ageMinutes: 24, speedMps: 0 },
+        ...DRIVER_PLANS.map((plan) => createDrivingWorker(demoFarm, plan)),
+        createStationaryWorker(demoFarm.jonas, demoData.positions['Jonas Weber'], 2),
+        createStationaryWorker(demoFarm.lena, demoData.positions['Lena Novak'], 24),
     ];
 
     async function advanceStep(): Promise<void> {
-        for (const { apiUser, position, ageMinutes, speedMps } of workers) {
-            const [lat = 0, lng = 0] = position;
-            const recordedAt = new Date(Date.now() - ageMinutes * 60_000).toISOString();
-            await readResponse(
-                apiUser.api.POST('/locations', { body: { lat, lng, accuracyM: 4, speedMps, recordedAt } }),
-            );
-        }
+        await Promise.all(workers.map((worker) => advanceWorker(worker).catch(ignoreLostAccess)));
     }
 
-    for (const { apiUser } of workers)
-        await readResponse(apiUser.api.PUT('/me/sharing', { body: { sharingOn: true } }));
+    for (const { apiUser } of workers) {
+        await readResponse(apiUser.api.PUT('/me/sharing', { body: { sharingOn: true } })).catch(ignoreLostAccess);
+    }
     await advanceStep();
+    await seedFinishedTracks(demoFarm).catch(ignoreLostAccess);
     return { advanceStep };
 }

@@ -47,7 +47,7 @@ func collectVertices(state *accumulator, points []point, includesCandidate bool)
 		vertices = append(vertices, state.Retained)
 	}
 	for _, next := range points {
-		if state.addPoint(&next) {
+		if state.addPoint(&next) && !startsWithJump(state) {
 			vertices = append(vertices, state.Retained)
 		}
 	}
@@ -55,6 +55,11 @@ func collectVertices(state *accumulator, points []point, includesCandidate bool)
 		vertices = append(vertices, state.Candidate)
 	}
 	return vertices
+}
+
+// startsWithJump detects a wrong first position, which has no predecessor and so is never classified as an outlier.
+func startsWithJump(state *accumulator) bool {
+	return state.RetainedDistanceM == 0 && isJump(state.Retained, state.Candidate)
 }
 
 func encodeSimplifiedLine(vertices []*point) string {

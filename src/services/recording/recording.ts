@@ -83,8 +83,13 @@ function accumulateOpenPoints(recording: Recording): { accumulator: DistanceAccu
     let accumulator = recording.closedAccumulator;
     const vertices = accumulator.retained ? [accumulator.retained] : [];
     for (const point of recording.openPoints) {
+        const previousRetained = accumulator.retained;
         accumulator = accumulatePoint(accumulator, point);
-        if (accumulator.retained && accumulator.retained !== vertices.at(-1)) vertices.push(accumulator.retained);
+        const { retained, retainedDistanceM } = accumulator;
+        if (!retained || retained === previousRetained) continue;
+        // A wrong first position has no predecessor, and so is never classified as an outlier.
+        const startsWithJump = retainedDistanceM === 0 && isJump(retained, point);
+        if (!startsWithJump) vertices.push(retained);
     }
     return { accumulator, vertices };
 }
