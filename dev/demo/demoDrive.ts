@@ -55,6 +55,11 @@ export function createSession({ api }: ApiUser, machineId: string, start: Date, 
     return readResponse(api.POST('/track-sessions', { body }));
 }
 
+export function stopSession({ api }: ApiUser, id: string, end: Date): Promise<TrackSession> {
+    const body = { endedAt: end.toISOString() };
+    return readResponse(api.POST('/track-sessions/{id}/stop', { params: { path: { id } }, body }));
+}
+
 /** Uploads one point per step from firstStep up to and including lastStep, and returns the updated session. */
 export async function uploadSteps(
     { api }: ApiUser,

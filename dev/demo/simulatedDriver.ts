@@ -5,7 +5,7 @@ import { readResponse } from '@api/httpClient';
 import type { TrackSession } from '@api/schema';
 import type { Coordinates } from '@util/geo';
 
-import { createSession, type DemoDrive, listSessions, SIMULATION_STEP_MS, uploadSteps } from './demoDrive';
+import { createSession, type DemoDrive, listSessions, SIMULATION_STEP_MS, stopSession, uploadSteps } from './demoDrive';
 import type { DemoFarm, DemoPerson } from './demoPeople';
 import { type DemoMachine, findDemoMachine } from './seedMachines';
 
@@ -39,8 +39,7 @@ export function createSimulatedDriver(demoFarm: DemoFarm, plan: DriverPlan): Sim
     const getAgeMs = ({ startedAt }: TrackSession): number => Date.now() - Date.parse(startedAt);
 
     function stopAtLastPoint({ id, startedAt, distanceM }: TrackSession): Promise<TrackSession> {
-        const body = { endedAt: new Date(Date.parse(startedAt) + getTravelTimeMs(distanceM)).toISOString() };
-        return readResponse(driver.api.POST('/track-sessions/{id}/stop', { params: { path: { id } }, body }));
+        return stopSession(driver, id, new Date(Date.parse(startedAt) + getTravelTimeMs(distanceM)));
     }
 
     async function openSession(): Promise<TrackSession | null> {
