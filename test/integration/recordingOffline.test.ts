@@ -59,6 +59,15 @@ test('a second offline session becomes active after the first is uploaded', asyn
     expect((await fetchSession(anna, getRecording(phone)!.session.id)).state).toBe('active');
 });
 
+test('discarding an unsent session ends its recording', async () => {
+    const { phone } = await startDriving({ isOnline: false });
+    await phone.outbox.sendDueItems();
+
+    await phone.outbox.discardItem(phone.outbox.store.getState().items[0]!.id);
+
+    expect(getRecording(phone)).toBeNull();
+});
+
 test('if the machine proves to be in use, the driver is told once and recording goes on', async () => {
     const { phone, notices } = await startConflictingDrive();
 

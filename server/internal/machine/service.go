@@ -81,6 +81,11 @@ func (s *Service) UpdateMachine(
 		if err := updateMachine(ctx, tx, edited); err != nil {
 			return api.Machine{}, err
 		}
+		if edited.Name != stored.Name {
+			if err := publishRename(ctx, tx, stored.FarmID); err != nil {
+				return api.Machine{}, err
+			}
+		}
 		audience := event.Audience{FarmID: stored.FarmID}
 		return edited, event.PublishCollectionChange(ctx, tx, audience, api.CollectionMachines)
 	})
@@ -101,6 +106,15 @@ func lockForAdmin(ctx context.Context, tx pgx.Tx, caller feature.Caller, id uuid
 		return api.Machine{}, apperror.NewForbidden("the admin role is required to change machine %s", id)
 	}
 	return machine, err
+}
+
+// publishRename also reaches friends, because a task carries the name of its machine.
+func publishRename(ctx context.Context, tx pgx.Tx, farmID uuid.UUID) error {
+	userIDs, err := postgres.QueryValues[uuid.UUID](ctx, tx, `SELECT user_id FROM farm_participants WHERE farm_id = $1`, farmID)
+	if err != nil {
+		return err
+	}
+	return event.PublishCollectionChange(ctx, tx, event.Audience{UserIDs: userIDs}, api.CollectionTasks)
 }
 
 func requireNoActiveSession(ctx context.Context, tx pgx.Tx, id uuid.UUID) error {

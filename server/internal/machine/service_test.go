@@ -107,6 +107,18 @@ func TestEditTellsMembersToFetchMachines(t *testing.T) {
 	assert.Contains(t, socket.DrainChangedCollections(), api.CollectionMachines)
 }
 
+func TestRenameTellsFriendsToFetchTasks(t *testing.T) {
+	t.Parallel()
+	farm, machine := createFarmWithMachine(t)
+	friend, _ := farm.AddFriend("Rob Fischer")
+	socket := friend.ConnectSocket()
+	socket.DrainEvents()
+
+	editMachine(farm.Owner, machine, JSON{"name": "Big Blue"}).RequireSuccess()
+
+	assert.Equal(t, []api.Collection{api.CollectionTasks}, socket.DrainChangedCollections())
+}
+
 func TestOlderEditIsRefused(t *testing.T) {
 	t.Parallel()
 	farm, machine := createFarmWithMachine(t)

@@ -3,8 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { TrackSession } from '@api/schema';
 import Button from '@components/Button';
-import { useAction } from '@hooks/useAction';
-import { useConfirmation } from '@hooks/useConfirmation';
+import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useMachine } from '@hooks/useMachines';
 import { useMe } from '@hooks/useMe';
 import { useRecordedSessionIdentity } from '@hooks/useRecording';
@@ -21,18 +20,17 @@ export default function EndSessionButton({ session, style }: EndSessionButtonPro
     const { user, membership } = useMe();
     const machine = useMachine(session.machineId);
     const isRecordedHere = useRecordedSessionIdentity()?.id === session.id;
-    const requestConfirmation = useConfirmation();
-    const { runAction, isRunning } = useAction(async () => {
-        const isConfirmed = await requestConfirmation({
+    const { runAction, isRunning } = useConfirmedAction(
+        {
             title: 'End this session?',
             text:
                 'The driver’s phone stops recording and tells them. ' +
                 `The track so far is kept, and ${machine?.name ?? 'the machine'} becomes free.`,
             confirmLabel: 'End now',
             isDestructive: true,
-        });
-        if (isConfirmed) await tracks.endSession(session.id);
-    });
+        },
+        () => tracks.endSession(session.id),
+    );
 
     const isAllowed = membership?.role === 'admin' || session.driverId === user.id;
     if (session.state !== 'active' || isRecordedHere || !isAllowed) return null;

@@ -34,7 +34,11 @@ const ALERT_DURATION_MS = 10_000;
 export function createRecordingService(dependencies: Dependencies): RecordingService {
     const { clock, lifecycle, location, notices, notifications, platform, profile, tracks } = dependencies;
     const repository = createRecordingRepository(platform.storage);
-    const uploader = createSessionUploader({ ...dependencies, onStartConflict: handleStartConflict });
+    const uploader = createSessionUploader({
+        ...dependencies,
+        onStartConflict: handleStartConflict,
+        onStartRemoved: handleStartRemoval,
+    });
     const recorder = createRecorder(repository, uploader);
     const mutex = new Mutex();
     let isStorageFailing = false;
@@ -117,6 +121,13 @@ export function createRecordingService(dependencies: Dependencies): RecordingSer
             await repository.saveRecording({ ...recording, status: 'conflict' });
             const title = describeError(error, START_CONFLICT_TEXTS);
             await alertDriver(recording, title, 'Recording goes on. Your track is sent when you stop.');
+        });
+    }
+
+    function handleStartRemoval(sessionId: string): Promise<void> {
+        return lockRecording(async (recording) => {
+            const isDiscarded = recording.session.id === sessionId && !tracks.getSession(sessionId);
+            if (isDiscarded) await repository.removeRecording();
         });
     }
 

@@ -1,11 +1,10 @@
 import { type ErrorTexts, hasErrorCode, isPermanentError } from '@api/errors';
 import { type PendingResponse, readResponse } from '@api/httpClient';
 import type { TrackSession, TrackSessionCreation } from '@api/schema';
-import { formatCount } from '@util/text';
-import { formatTrackDistance } from '@util/trackFormat';
 
 import type { CoreServices } from '../core/coreServices';
 import type { MachineService } from '../machines/machineService';
+import type { ItemDescription } from '../outbox/command';
 import type { OutboxItem } from '../outbox/outboxItem';
 import type { TrackService } from '../tracks/trackService';
 import type { RecordedPoint, SessionIdentity } from './recording';
@@ -29,6 +28,8 @@ interface Dependencies extends CoreServices {
     tracks: TrackService;
     /** Called whenever a queued start is refused with one of the codes of START_CONFLICT_TEXTS. */
     onStartConflict(sessionId: string, error: unknown): Promise<void>;
+    /** Called when a queued start has been sent, or discarded by the user. */
+    onStartRemoved(sessionId: string): Promise<void>;
 }
 
 export const START_CONFLICT_TEXTS: ErrorTexts = {
@@ -44,12 +45,16 @@ const UPLOAD_TIMEOUT_MS = 10_000;
 // A session starts only after the previous one has stopped.
 const ORDER_KEY = 'trackSessions';
 
+// The items of one session are listed as one change.
+const describeTrack = (): ItemDescription => ({ title: 'Machine track' });
+
 function createStartBody({ id, machineId, startedAt }: SessionIdentity): TrackSessionCreation {
     return { id, machineId, startedAt };
 }
 
 export function createSessionUploader(dependencies: Dependencies): SessionUploader {
-    const { connectionStore, createApiClient, machines, outbox, tracks, onStartConflict } = dependencies;
+    const { connectionStore, createApiClient, machines, outbox, tracks, onStartConflict, onStartRemoved } =
+        dependencies;
     const startApi = createApiClient(START_TIMEOUT_MS);
     const api = createApiClient(UPLOAD_TIMEOUT_MS);
 
@@ -63,7 +68,8 @@ export function createSessionUploader(dependencies: Dependencies): SessionUpload
     const startCommand = outbox.defineCommand<TrackSessionCreation>({
         entity: 'track.start',
         queue: 'trackBatches',
-        describePayload: () => ({ title: 'Started driving' }),
+        describePayload: describeTrack,
+        releasePayload: ({ id }) => onStartRemoved(id),
         async sendPayload(creation) {
             const endedAt = getUnsentSessions(getItems()).find(({ id }) => id === creation.id)?.endedAt;
             try {
@@ -80,7 +86,7 @@ export function createSessionUploader(dependencies: Dependencies): SessionUpload
     const pointsCommand = outbox.defineCommand<{ id: string; points: RecordedPoint[] }>({
         entity: 'track.points',
         queue: 'trackBatches',
-        describePayload: ({ points }) => ({ title: `Part of a track (${formatCount(points.length, 'position')})` }),
+        describePayload: describeTrack,
         sendPayload({ id, points }) {
             const body = {
                 points: points.map(({ timestampMs, ...point }) => ({
@@ -95,7 +101,7 @@ export function createSessionUploader(dependencies: Dependencies): SessionUpload
     const stopCommand = outbox.defineCommand<EndedSession>({
         entity: 'track.stop',
         queue: 'trackBatches',
-        describePayload: ({ distanceM }) => ({ title: 'Stopped driving', text: formatTrackDistance(distanceM) }),
+        describePayload: describeTrack,
         sendPayload: ({ id, endedAt }) =>
             storeReply(api.POST('/track-sessions/{id}/stop', { params: { path: { id } }, body: { endedAt } })),
     });

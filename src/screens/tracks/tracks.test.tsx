@@ -1,0 +1,86 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import type { Machine, Me, TrackSession } from '@api/schema';
+import { ADMIN, renderApp } from '@test/support/renderApp';
+
+const WORKER: Me = { ...ADMIN, membership: { ...ADMIN.membership!, role: 'member' } };
+const COMBINE: Machine = {
+    id: 'combine',
+    farmId: 'farm',
+    name: 'Lexion',
+    kind: 'combine',
+    colour: '#F0C35A',
+    archived: false,
+    updatedAt: '2026-08-01T08:00:00Z',
+};
+const ACTIVE_SESSION: TrackSession = {
+    id: 'session',
+    farmId: 'farm',
+    machineId: COMBINE.id,
+    driverId: 'tom',
+    startedAt: new Date(2026, 7, 10, 12, 30).toISOString(),
+    endedAt: null,
+    state: 'active',
+    distanceM: 12_480,
+    revision: 0,
+};
+
+function renderFarm(me: Me, sessions: TrackSession[]) {
+    const routes = {
+        'GET /farms/farm/members': () => ({ items: [{ ...me.user, ...me.membership }] }),
+        'GET /farms/farm/machines': () => ({ items: [COMBINE] }),
+        'GET /farms/farm/track-sessions': () => ({ items: sessions }),
+    };
+    return renderApp({ me, routes });
+}
+
+async function renderTrackSheet(me: Me, session: TrackSession) {
+    const { map } = await renderFarm(me, [session]);
+    await act(async () => map.selectItem({ kind: 'track', id: session.id }));
+    await screen.findByText('12.48 km');
+}
+
+async function pressButton(name: string | RegExp) {
+    fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('a track shows its machine, driver, start, end and duration', async () => {
+    const endedAt = new Date(2026, 7, 10, 14, 38).toISOString();
+
+    await renderTrackSheet(WORKER, { ...ACTIVE_SESSION, state: 'ended', endedAt });
+
+    for (const text of ['Lexion', 'former member', '12:30', '14:38', '2 h 8 min']) {
+        expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+});
+
+test.each([
+    { title: "an admin can end a teammate's session", me: ADMIN, expectedCount: 1 },
+    { title: "a worker cannot end a teammate's session", me: WORKER, expectedCount: 0 },
+])('$title', async ({ me, expectedCount }) => {
+    await renderTrackSheet(me, ACTIVE_SESSION);
+
+    expect(screen.queryAllByRole('button', { name: 'End session' })).toHaveLength(expectedCount);
+});
+
+test('Start says that it turns sharing on, and does', async () => {
+    const { location } = await renderFarm(WORKER, []);
+    await pressButton('Start driving');
+    expect(await screen.findByText(/Start also turns on/)).toBeOnTheScreen();
+
+    await pressButton('Start');
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Not confirmed')).toBeOnTheScreen();
+    expect(location.sharingStore.getState().isSharingOn).toBe(true);
+});
+
+test('a worker sees the machines and cannot add one', async () => {
+    await renderFarm(WORKER, []);
+    fireEvent.press(await screen.findByRole('tab', { name: 'More' }));
+
+    await pressButton(/Machines/);
+
+    expect(await screen.findByText('Lexion')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add machine' })).toBeNull();
+});
