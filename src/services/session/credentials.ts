@@ -29,12 +29,16 @@ export function createCredentials({ storage, secrets }: Pick<AppPlatform, 'stora
         getToken: () => store.getState().token,
         async restoreTokens() {
             const isNewInstallation = (await storage.readEntries(INSTALLATION_KEY)).length === 0;
-            if (isNewInstallation) {
-                // The iOS keychain still holds the token of a previous installation.
+            const secret = await secrets.readSecret(CREDENTIALS_KEY);
+            const { token, tokensToRevoke }: CredentialsState = secret ? JSON.parse(secret) : store.getInitialState();
+            if (isNewInstallation && token) {
+                // The iOS keychain kept the token of a previous installation. Revoking it also ends its sharing.
+                store.setState({ token: null, tokensToRevoke: [...tokensToRevoke, token] });
                 await writeTokens();
-                await storage.writeEntries([[INSTALLATION_KEY, 'true']]);
+            } else {
+                store.setState({ token, tokensToRevoke });
             }
-            store.setState(JSON.parse((await secrets.readSecret(CREDENTIALS_KEY)) ?? '{}'));
+            if (isNewInstallation) await storage.writeEntries([[INSTALLATION_KEY, 'true']]);
         },
         updateTokens(changes) {
             store.setState(changes);
