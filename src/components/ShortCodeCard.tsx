@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useAction } from '@hooks/useAction';
 import { useColors } from '@hooks/useColors';
+import { useCopyText } from '@hooks/useCopyText';
 import { useServices } from '@hooks/useServices';
 import { formatShortCode } from '@util/text';
 import { RADII, SPACING } from '@util/theme';
@@ -22,19 +23,16 @@ interface ShortCodeCardProps {
 
 /** An invite code or friend code. A tap on the code copies it. */
 export default function ShortCodeCard({ label, code, shareText, style }: ShortCodeCardProps): ReactElement {
-    const { platform, notices } = useServices();
+    const { platform } = useServices();
     const colors = useColors();
     const sharing = useAction(() => platform.device.shareText(shareText));
-    const copying = useAction(async () => {
-        await platform.device.copyText(code);
-        notices.showNotice({ kind: 'success', title: 'Code copied' });
-    });
+    const copyText = useCopyText('Code copied');
 
     return (
         <View style={[styles.card, { backgroundColor: colors.primarySoft }, style]}>
             <Touchable
                 aria-label={`Copy ${label}: ${[...code].join(' ')}`}
-                onPress={() => copying.runAction()}
+                onPress={() => copyText(code)}
                 style={styles.texts}
             >
                 <AppText variant='label' weight='semibold' color='primary' numberOfLines={2}>

@@ -49,11 +49,11 @@ func TestAssetLinksNameConfiguredApp(t *testing.T) {
 
 func TestOriginOfConfiguredAndroidCertificateIsAccepted(t *testing.T) {
 	t.Parallel()
-	phone := newDevice(t, StartServer(t, configureApps).CreateUser("Anna Berg"))
-	phone.relyingParty.Origin = androidOrigin
+	phone := StartServer(t, configureApps).CreateUser("Anna Berg").NewPasskeyDevice()
+	phone.RelyingParty.Origin = androidOrigin
 
-	phone.registerPasskey().RequireSuccess()
-	phone.signIn().RequireSuccess()
+	phone.RegisterPasskey().RequireSuccess()
+	signIn(phone).RequireSuccess()
 }
 
 func TestMalformedFingerprintIsReportedWithVariableName(t *testing.T) {

@@ -14,51 +14,53 @@ import (
 func TestRegisteredPasskeyIsListed(t *testing.T) {
 	t.Parallel()
 	s := StartServer(t)
-	phone := newDevice(t, s.CreateUser("Anna Berg"))
+	phone := s.CreateUser("Anna Berg").NewPasskeyDevice()
 
-	created := DecodeBody[api.Passkey](phone.registerPasskey())
+	created := DecodeBody[api.Passkey](phone.RegisterPasskey())
 
-	assert.Equal(t, []api.Passkey{{ID: created.ID, Name: "iPhone", CreatedAt: s.Now()}}, phone.listPasskeys())
+	assert.Equal(t, []api.Passkey{{ID: created.ID, Name: "iPhone", CreatedAt: s.Now()}}, listPasskeys(phone.User))
 }
 
 func TestCreationOptionsExcludeRegisteredPasskeys(t *testing.T) {
 	t.Parallel()
 	_, phone := startWithRegisteredDevice(t)
 
-	options := phone.requestCreationOptions()
+	options := phone.RequestCreationOptions()
 
-	assert.Equal(t, []string{base64.RawURLEncoding.EncodeToString(phone.credential.ID)}, options.ExcludeCredentials)
+	assert.Equal(t, []string{base64.RawURLEncoding.EncodeToString(phone.Credential.ID)}, options.ExcludeCredentials)
 }
 
 func TestRegistrationFromWrongOriginIsRefused(t *testing.T) {
 	t.Parallel()
-	phone := newDevice(t, StartServer(t).CreateUser("Anna Berg"))
-	phone.relyingParty.Origin = "https://other.test"
+	phone := StartServer(t).CreateUser("Anna Berg").NewPasskeyDevice()
+	phone.RelyingParty.Origin = "https://other.test"
 
-	phone.registerPasskey().RequireError(t, http.StatusBadRequest, "validation_failed")
+	phone.RegisterPasskey().RequireError(t, http.StatusBadRequest, "validation_failed")
 }
 
 func TestChallengeOfAnotherUserIsRefused(t *testing.T) {
 	t.Parallel()
 	s := StartServer(t)
-	attestation := newDevice(t, s.CreateUser("Anna Berg")).createAttestation()
+	attestation := s.CreateUser("Anna Berg").NewPasskeyDevice().CreateAttestation()
 
-	submitAttestation(s.CreateUser("Tom Keller"), attestation).RequireError(t, http.StatusBadRequest, "validation_failed")
+	response := s.CreateUser("Tom Keller").Post("/me/passkeys", JSON{"name": "iPhone", "credential": attestation})
+
+	response.RequireError(t, http.StatusBadRequest, "validation_failed")
 }
 
 func TestCredentialCannotBeRegisteredTwice(t *testing.T) {
 	t.Parallel()
 	s, phone := startWithRegisteredDevice(t)
-	phone.user = s.CreateUser("Tom Keller")
+	phone.User = s.CreateUser("Tom Keller")
 
-	phone.registerPasskey().RequireError(t, http.StatusConflict, "passkey_exists")
+	phone.RegisterPasskey().RequireError(t, http.StatusConflict, "passkey_exists")
 }
 
 func TestPasskeysAreLimitedToTwentyPerUser(t *testing.T) {
 	t.Parallel()
 	anna := StartServer(t).CreateUser("Anna Berg")
 	for range 20 {
-		newDevice(t, anna).registerPasskey().RequireSuccess()
+		anna.NewPasskeyDevice().RegisterPasskey().RequireSuccess()
 	}
 
 	anna.Post("/me/passkey-challenges", nil).RequireError(t, http.StatusConflict, "passkey_limit_reached")
@@ -68,7 +70,7 @@ func TestPasskeyOfAnotherUserCannotBeDeleted(t *testing.T) {
 	t.Parallel()
 	s, phone := startWithRegisteredDevice(t)
 
-	response := s.CreateUser("Tom Keller").Delete("/me/passkeys/" + phone.listPasskeys()[0].ID.String())
+	response := s.CreateUser("Tom Keller").Delete("/me/passkeys/" + listPasskeys(phone.User)[0].ID.String())
 
 	response.RequireError(t, http.StatusNotFound, "not_found")
 }

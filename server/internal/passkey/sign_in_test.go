@@ -17,22 +17,22 @@ func TestPasskeySignsItsOwnerIn(t *testing.T) {
 	t.Parallel()
 	s, phone := startWithRegisteredDevice(t)
 
-	client := &Client{Server: s, Token: DecodeBody[api.Session](phone.signIn()).Token}
+	client := &Client{Server: s, Token: DecodeBody[api.Session](signIn(phone)).Token}
 
-	assert.Equal(t, phone.user.ID, DecodeBody[api.Me](client.Get("/me")).User.ID)
+	assert.Equal(t, phone.User.ID, DecodeBody[api.Me](client.Get("/me")).User.ID)
 }
 
 func TestSignInRecordsLastUseAndBackupState(t *testing.T) {
 	t.Parallel()
 	s := StartServer(t)
-	phone := newDevice(t, s.CreateUser("Anna Berg"))
-	phone.authenticator.Options.BackupEligible = true
-	phone.registerPasskey().RequireSuccess()
-	phone.authenticator.Options.BackupState = true
+	phone := s.CreateUser("Anna Berg").NewPasskeyDevice()
+	phone.Authenticator.Options.BackupEligible = true
+	phone.RegisterPasskey().RequireSuccess()
+	phone.Authenticator.Options.BackupState = true
 
-	phone.signIn().RequireSuccess()
+	signIn(phone).RequireSuccess()
 
-	stored := phone.listPasskeys()[0]
+	stored := listPasskeys(phone.User)[0]
 	assert.True(t, stored.IsSynced)
 	assert.Equal(t, new(s.Now()), stored.LastUsedAt)
 }
@@ -40,7 +40,7 @@ func TestSignInRecordsLastUseAndBackupState(t *testing.T) {
 func TestUnrequestedExtensionOutputsAreIgnored(t *testing.T) {
 	t.Parallel()
 	s, phone := startWithRegisteredDevice(t)
-	assertion := phone.createAssertion()
+	assertion := phone.CreateAssertion()
 	assertion["clientExtensionResults"] = JSON{"largeBlob": JSON{}, "prf": nil}
 	assertion["authenticatorAttachment"] = nil
 
@@ -50,7 +50,7 @@ func TestUnrequestedExtensionOutputsAreIgnored(t *testing.T) {
 func TestReplayedAssertionIsRefused(t *testing.T) {
 	t.Parallel()
 	s, phone := startWithRegisteredDevice(t)
-	assertion := phone.createAssertion()
+	assertion := phone.CreateAssertion()
 	submitAssertion(s, assertion).RequireSuccess()
 
 	submitAssertion(s, assertion).RequireError(t, http.StatusUnauthorized, "unauthorized")
@@ -59,7 +59,7 @@ func TestReplayedAssertionIsRefused(t *testing.T) {
 func TestParallelReplaysIssueOneToken(t *testing.T) {
 	t.Parallel()
 	s, phone := startWithRegisteredDevice(t)
-	assertion := phone.createAssertion()
+	assertion := phone.CreateAssertion()
 	initialTokenCount := s.CountRows("tokens")
 
 	RunConcurrently(5, func(int) Response { return submitAssertion(s, assertion) })
@@ -73,18 +73,18 @@ func TestInvalidAssertionIsRefused(t *testing.T) {
 	otherUser := s.CreateUser("Tom Keller")
 
 	for name, alterDevice := range map[string]func(*device){
-		"wrong origin":           func(d *device) { d.relyingParty.Origin = "https://other.test" },
-		"wrong relying party":    func(d *device) { d.relyingParty.ID = "other.test" },
-		"user not verified":      func(d *device) { d.authenticator.Options.UserNotVerified = true },
-		"handle of another user": func(d *device) { d.authenticator.Options.UserHandle = otherUser.ID[:] },
-		"unknown credential":     func(d *device) { d.credential.ID = []byte("unknown") },
-		"wrong key":              func(d *device) { d.credential.Key = virtualwebauthn.NewCredential(virtualwebauthn.KeyTypeEC2).Key },
+		"wrong origin":           func(d *device) { d.RelyingParty.Origin = "https://other.test" },
+		"wrong relying party":    func(d *device) { d.RelyingParty.ID = "other.test" },
+		"user not verified":      func(d *device) { d.Authenticator.Options.UserNotVerified = true },
+		"handle of another user": func(d *device) { d.Authenticator.Options.UserHandle = otherUser.ID[:] },
+		"unknown credential":     func(d *device) { d.Credential.ID = []byte("unknown") },
+		"wrong key":              func(d *device) { d.Credential.Key = virtualwebauthn.NewCredential(virtualwebauthn.KeyTypeEC2).Key },
 	} {
 		t.Run(name, func(t *testing.T) {
 			alteredPhone := *phone
 			alterDevice(&alteredPhone)
 
-			alteredPhone.signIn().RequireError(t, http.StatusUnauthorized, "unauthorized")
+			signIn(alteredPhone).RequireError(t, http.StatusUnauthorized, "unauthorized")
 		})
 	}
 }
@@ -98,16 +98,16 @@ func TestMalformedAssertionIsRefused(t *testing.T) {
 func TestDeviceBoundPasskeyWithRepeatedCounterIsRefused(t *testing.T) {
 	t.Parallel()
 	_, phone := startWithRegisteredDevice(t)
-	phone.credential.Counter = 5
-	phone.signIn().RequireSuccess()
+	phone.Credential.Counter = 5
+	signIn(phone).RequireSuccess()
 
-	phone.signIn().RequireError(t, http.StatusUnauthorized, "unauthorized")
+	signIn(phone).RequireError(t, http.StatusUnauthorized, "unauthorized")
 }
 
 func TestChallengeExpiresAfterFiveMinutes(t *testing.T) {
 	t.Parallel()
 	s, phone := startWithRegisteredDevice(t)
-	assertion := phone.createAssertion()
+	assertion := phone.CreateAssertion()
 
 	s.AdvanceClock(5 * time.Minute)
 
@@ -117,9 +117,9 @@ func TestChallengeExpiresAfterFiveMinutes(t *testing.T) {
 func TestExpiryJobDeletesOnlyOldChallenges(t *testing.T) {
 	t.Parallel()
 	s, phone := startWithRegisteredDevice(t)
-	phone.createAssertion()
+	phone.CreateAssertion()
 	s.AdvanceClock(5 * time.Minute)
-	recentAssertion := phone.createAssertion()
+	recentAssertion := phone.CreateAssertion()
 
 	s.RunPeriodicJob(passkey.ExpireChallengesJob)
 
@@ -131,16 +131,16 @@ func TestDeletedPasskeyIsRefused(t *testing.T) {
 	t.Parallel()
 	_, phone := startWithRegisteredDevice(t)
 
-	phone.user.Delete("/me/passkeys/" + phone.listPasskeys()[0].ID.String()).RequireSuccess()
+	phone.User.Delete("/me/passkeys/" + listPasskeys(phone.User)[0].ID.String()).RequireSuccess()
 
-	phone.signIn().RequireError(t, http.StatusUnauthorized, "unauthorized")
+	signIn(phone).RequireError(t, http.StatusUnauthorized, "unauthorized")
 }
 
 func TestAccountDeletionDeletesPasskeys(t *testing.T) {
 	t.Parallel()
 	s, phone := startWithRegisteredDevice(t)
 
-	phone.user.Delete("/me").RequireSuccess()
+	phone.User.Delete("/me").RequireSuccess()
 
 	assert.Zero(t, s.CountRows("passkeys"))
 }

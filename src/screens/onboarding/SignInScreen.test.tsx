@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { StatusBar, useColorScheme } from 'react-native';
+
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createJsonResponse } from '@test/fakes/network';
 import { renderApp } from '@test/support/renderApp';
@@ -38,4 +40,25 @@ test('a wrong code shows the remaining attempts', async () => {
     fireEvent.changeText(await screen.findByLabelText('6-digit code'), '482 917');
 
     expect(await screen.findByText('That is the wrong code. 4 tries left.')).toBeOnTheScreen();
+});
+
+test('an expired token leads to sign-in with an explanation', async () => {
+    const { session } = await renderApp();
+
+    await act(() => session.expireSession());
+
+    expect(screen.getByText('You were signed out')).toBeOnTheScreen();
+});
+
+test('in the dark theme the status bar is dark only over the picture', async () => {
+    // The last mounted StatusBar takes effect.
+    const getBarStyle = () => screen.UNSAFE_getAllByType(StatusBar).at(-1)?.props.barStyle;
+    jest.mocked(useColorScheme).mockReturnValue('dark');
+    await renderApp({ me: null, routes: { 'POST /auth/code/request': () => ({}) } });
+    expect(getBarStyle()).toBe('dark-content');
+
+    submitEmail('anna@example.test');
+    await screen.findByLabelText('6-digit code');
+
+    expect(getBarStyle()).toBe('light-content');
 });
