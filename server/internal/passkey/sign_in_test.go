@@ -72,19 +72,19 @@ func TestInvalidAssertionIsRefused(t *testing.T) {
 	s, phone := startWithRegisteredDevice(t)
 	otherUser := s.CreateUser("Tom Keller")
 
-	for name, alterDevice := range map[string]func(*device){
-		"wrong origin":           func(d *device) { d.RelyingParty.Origin = "https://other.test" },
-		"wrong relying party":    func(d *device) { d.RelyingParty.ID = "other.test" },
-		"user not verified":      func(d *device) { d.Authenticator.Options.UserNotVerified = true },
-		"handle of another user": func(d *device) { d.Authenticator.Options.UserHandle = otherUser.ID[:] },
-		"unknown credential":     func(d *device) { d.Credential.ID = []byte("unknown") },
-		"wrong key":              func(d *device) { d.Credential.Key = virtualwebauthn.NewCredential(virtualwebauthn.KeyTypeEC2).Key },
+	for name, alterDevice := range map[string]func(*PasskeyDevice){
+		"wrong origin":           func(d *PasskeyDevice) { d.RelyingParty.Origin = "https://other.test" },
+		"wrong relying party":    func(d *PasskeyDevice) { d.RelyingParty.ID = "other.test" },
+		"user not verified":      func(d *PasskeyDevice) { d.Authenticator.Options.UserNotVerified = true },
+		"handle of another user": func(d *PasskeyDevice) { d.Authenticator.Options.UserHandle = otherUser.ID[:] },
+		"unknown credential":     func(d *PasskeyDevice) { d.Credential.ID = []byte("unknown") },
+		"wrong key":              func(d *PasskeyDevice) { d.Credential.Key = virtualwebauthn.NewCredential(virtualwebauthn.KeyTypeEC2).Key },
 	} {
 		t.Run(name, func(t *testing.T) {
 			alteredPhone := *phone
 			alterDevice(&alteredPhone)
 
-			signIn(alteredPhone).RequireError(t, http.StatusUnauthorized, "unauthorized")
+			signIn(&alteredPhone).RequireError(t, http.StatusUnauthorized, "unauthorized")
 		})
 	}
 }
