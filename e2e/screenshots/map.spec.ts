@@ -66,10 +66,15 @@ test('location denied', async ({ openPhone }) => {
     await expect(getMemberMarker(page, 'Tom Keller')).toBeVisible();
     await captureScreen(page, 'map-denied');
 
+    await getButton(page, 'Show tracks').click();
+    await captureScreen(page, 'map-denied-tracks');
+
     await getMemberMarker(page, 'Tom Keller').click();
+    await expect(getButton(page, 'Follow')).toBeInViewport();
+    await captureScreen(page, 'map-denied-member');
+
     await getButton(page, 'Follow').click();
-    await getButton(page, /^Show .*tracks/).click();
-    await captureScreen(page, 'map-denied-tracks-follow');
+    await captureScreen(page, 'map-denied-follow');
 });
 
 test('empty map', async ({ openPhone }) => {

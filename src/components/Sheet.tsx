@@ -38,12 +38,13 @@ function OpenSheet({
     const navigation = use(NavigationContext);
     const modalRef = useRef<BottomSheetModal>(null);
     const [contentHeight, setContentHeight] = useState<number>();
+    const paddingBottom = insets.bottom + SPACING.m;
     const maxHeight = windowHeight * maxHeightRatio;
     const reportHeight = useEffectEvent((height: number) => onHeightChange?.(height));
 
     useEffect(() => {
-        if (contentHeight) reportHeight(Math.min(contentHeight + SHEET_HANDLE_HEIGHT, maxHeight));
-    }, [contentHeight, maxHeight]);
+        if (contentHeight) reportHeight(Math.min(SHEET_HANDLE_HEIGHT + contentHeight + paddingBottom, maxHeight));
+    }, [contentHeight, paddingBottom, maxHeight]);
 
     useEffect(() => {
         const modal = modalRef.current;
@@ -79,9 +80,8 @@ function OpenSheet({
             handleComponent={SheetHandle}
             onDismiss={handleDismiss}
         >
-            <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
+            <BottomSheetScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={{ paddingBottom }}>
                 <View
-                    style={{ paddingBottom: insets.bottom + SPACING.m }}
                     onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
                     onAccessibilityEscape={onClose}
                 >

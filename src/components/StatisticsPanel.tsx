@@ -13,17 +13,13 @@ export interface Statistic {
     icon?: ReactNode;
 }
 
-/** Two or three labelled figures side by side. */
+/** Two or three labelled figures side by side. A figure that does not fit moves to the next line. */
 export default function StatisticsPanel({ statistics }: { statistics: Statistic[] }): ReactElement {
     const colors = useColors();
     return (
         <View style={[styles.panel, { backgroundColor: colors.subtle }]}>
-            {statistics.map(({ label, value, icon }, index) => (
-                <View
-                    key={label}
-                    accessible
-                    style={[styles.cell, index > 0 && { borderLeftWidth: 1, borderLeftColor: colors.border }]}
-                >
+            {statistics.map(({ label, value, icon }) => (
+                <View key={label} accessible style={[styles.cell, { borderLeftColor: colors.border }]}>
                     <AppText variant='caption' color='muted'>
                         {label}
                     </AppText>
@@ -40,8 +36,16 @@ export default function StatisticsPanel({ statistics }: { statistics: Statistic[
 }
 
 const styles = StyleSheet.create({
-    panel: { flexDirection: 'row', paddingVertical: SPACING.m, borderRadius: RADII.control },
-    cell: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.m },
+    panel: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        rowGap: SPACING.s,
+        overflow: 'hidden',
+        paddingVertical: SPACING.m,
+        borderRadius: RADII.control,
+    },
+    // The panel clips the separator of each line's first cell.
+    cell: { flexGrow: 1, flexShrink: 1, marginLeft: -1, borderLeftWidth: 1, paddingHorizontal: SPACING.m },
     valueRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
     value: { flexShrink: 1 },
 });

@@ -57,6 +57,7 @@ export interface MapSurfaceProps {
     layer: MapLayer;
     isDarkTheme: boolean;
     isInteractive: boolean;
+    /** A change of padding leaves the imagery where it is on the screen. */
     padding: MapPadding;
     /** The cluster index is rebuilt only when the identity of this array changes. */
     clusteredMarkers: ClusteredMarker[];
@@ -84,3 +85,8 @@ export interface MapAdapter {
 
 /** Options of supercluster. Markers closer than about radius points merge, except at the closest zoom levels. */
 export const CLUSTER_OPTIONS = { radius: 36, maxZoom: 17 };
+
+/** Returns how far the center of the padded area lies below the center of the map. */
+export function getCenterOffset({ top, bottom }: MapPadding): number {
+    return (top - bottom) / 2;
+}

@@ -25,7 +25,7 @@ export const WORLD_CAMERA: Camera = { center: { lat: 35, lng: 0 }, zoom: 2 };
 const TILE_SIZE = 256;
 const MAX_MERCATOR_LATITUDE = 85;
 const MIN_FIT_SIZE = 48;
-const DEFAULT_MAX_ZOOM = 16.5;
+const DEFAULT_MAX_ZOOM = 16;
 const DEFAULT_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 
 /** Returns the Web Mercator ordinate of lat, in degrees of longitude. */

@@ -1,6 +1,7 @@
 import { UIManager } from 'react-native';
 
 import { fireEvent, screen } from '@testing-library/react-native';
+import type { Region } from 'react-native-maps';
 
 // Import this module before react-native-maps, which then runs its real JavaScript over mocked native views.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({ __esModule: true, default: {} }));
@@ -25,4 +26,8 @@ export function getNativePolylines() {
 /** The map mounts its children only after this event. */
 export function emitMapReady() {
     fireEvent(getNativeMap(), 'mapReady');
+}
+
+export function emitCameraIdle(region: Region) {
+    fireEvent(getNativeMap(), 'regionChangeComplete', { nativeEvent: { region } });
 }

@@ -1,12 +1,19 @@
-import { emitMapReady, getNativeMap, getNativeMarkers, getNativePolylines } from '@test/support/googleMaps';
+import {
+    emitCameraIdle,
+    emitMapReady,
+    getNativeMap,
+    getNativeMarkers,
+    getNativePolylines,
+} from '@test/support/googleMaps';
 
 import { createRef } from 'react';
-import { Platform, Text } from 'react-native';
+import { Dimensions, Platform, Text } from 'react-native';
 
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import MapView, { MapMarker } from 'react-native-maps';
 import Supercluster from 'supercluster';
 
+import packageJson from '../../../package.json';
 import type { ClusteredMarker, MapCluster, MapSurfaceHandle, MapSurfaceProps } from '../map';
 import { createNativeMapAdapter } from './map';
 
@@ -67,6 +74,11 @@ function getMarkerRootView() {
 
 afterEach(() => jest.clearAllMocks());
 
+test("react-native-maps is pinned above the SDK's version, whose Android map removes the wrong marker", () => {
+    expect(packageJson.dependencies['react-native-maps']).toBe('1.29.11');
+    expect(packageJson.expo.install.exclude).toContain('react-native-maps');
+});
+
 describe('availability', () => {
     const keyVariable = `EXPO_PUBLIC_GOOGLE_MAPS_${Platform.OS.toUpperCase()}_API_KEY`;
     afterEach(() => delete process.env[keyVariable]);
@@ -126,12 +138,35 @@ describe('map', () => {
     test('a change of theme keeps the visible region', () => {
         const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion').mockImplementation();
         const { updateProps } = renderMap();
-        fireEvent(getNativeMap(), 'regionChangeComplete', { nativeEvent: { region: REGION } });
+        emitCameraIdle(REGION);
 
         updateProps({ isDarkTheme: true });
         emitMapReady();
 
         expect(animateToRegion).toHaveBeenCalledWith(REGION, 0);
+    });
+
+    test('more bottom padding moves the center north by half of it, which keeps the imagery in place', () => {
+        const setCamera = jest.spyOn(MapView.prototype, 'setCamera').mockImplementation();
+        const { updateProps } = renderMap();
+        const longitudeDelta = Dimensions.get('window').width / 1000;
+        const region = { latitude: 0, longitude: 0, latitudeDelta: 1, longitudeDelta };
+        emitCameraIdle(region);
+
+        updateProps({ padding: { top: 24, bottom: 300 } });
+
+        expect(setCamera).toHaveBeenCalledWith({ center: { latitude: expect.closeTo(0.05, 6), longitude: 0 } });
+    });
+
+    test('a change of padding does not set a moving camera back', () => {
+        const setCamera = jest.spyOn(MapView.prototype, 'setCamera').mockImplementation();
+        const { updateProps } = renderMap();
+        emitCameraIdle(REGION);
+        fireEvent(getNativeMap(), 'regionChangeStart', { nativeEvent: { region: REGION } });
+
+        updateProps({ padding: { top: 24, bottom: 300 } });
+
+        expect(setCamera).not.toHaveBeenCalled();
     });
 
     test.each([

@@ -10,11 +10,9 @@ import { useMapLayer } from '@hooks/useMap';
 import { useMe } from '@hooks/useMe';
 import { usePlacemarks } from '@hooks/usePlacemarks';
 import { useServices } from '@hooks/useServices';
-import { SIZES, SPACING } from '@util/theme';
+import { SPACING } from '@util/theme';
 
 import TrackToggleButton from '../tracks/TrackToggleButton';
-
-export const BUTTON_COLUMN_HEIGHT = 4 * SIZES.touchTarget + 3 * SPACING.s;
 
 /** The round buttons over the map: a column, or a row where a column does not fit. */
 export default function MapButtons({ isHorizontal }: { isHorizontal: boolean }): ReactElement {

@@ -8,7 +8,6 @@ import type { Person } from '@api/schema';
 import Button from '@components/Button';
 import { useOpenDirectChat } from '@hooks/useOpenDirectChat';
 import { useServices } from '@hooks/useServices';
-import type { Coordinates } from '@util/geo';
 import { SPACING } from '@util/theme';
 
 export function TeammateActions({ person, canFollow }: { person: Person; canFollow: boolean }): ReactElement {
@@ -46,9 +45,8 @@ export function TeammateActions({ person, canFollow }: { person: Person; canFoll
     );
 }
 
-export function OwnActions({ position }: { position: Coordinates | null }): ReactElement | null {
+export function OwnActions(): ReactElement {
     const navigation = useNavigation();
-    if (!position) return null;
     return (
         <View style={styles.actions}>
             <Button

@@ -1,6 +1,8 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { millisecondsInSecond } from 'date-fns/constants';
+
 import type { Member } from '@api/schema';
 import AppText from '@components/AppText';
 import Avatar from '@components/Avatar';
@@ -29,7 +31,6 @@ interface MemberSheetProps {
 }
 
 const AVATAR_SIZE = 56;
-const AGE_RESOLUTION_MS = 1000;
 const MAX_HEIGHT_RATIO = 0.58;
 const FULL_CONTENT_HEIGHT = 440;
 
@@ -54,7 +55,7 @@ function TeammateDetails({ member, onClose }: { member: Member; onClose(): void 
     const { height, fontScale } = useWindowDimensions();
     const ownPosition = useOwnPosition();
     const fix = useMemberFix(userId);
-    const ageMs = useFixAgeMs(fix, AGE_RESOLUTION_MS);
+    const ageMs = useFixAgeMs(fix, millisecondsInSecond);
     const isStale = isStaleAge(ageMs);
     // Where the content scrolls, the actions come before the rows and stay in view.
     const showsActionsFirst = height * MAX_HEIGHT_RATIO < FULL_CONTENT_HEIGHT * fontScale;
@@ -75,9 +76,9 @@ function TeammateDetails({ member, onClose }: { member: Member; onClose(): void 
             />
             <View style={styles.summary}>
                 {fix ? (
-                    <MemberStatistics position={fix} origin={ownPosition} />
+                    <MemberStatistics position={fix} origin={ownPosition} isStale={isStale} />
                 ) : (
-                    <AppText color='muted'>
+                    <AppText color='muted' style={styles.explanation}>
                         {getFirstName(displayName)} appears on the map{' '}
                         {sharingOn
                             ? 'as soon as their phone sends a position.'
@@ -118,11 +119,12 @@ function OwnDetails({ onClose }: { onClose(): void }): ReactElement {
             </View>
             <MemberDrivingRow userId={user.id} />
             <MemberTaskRow userId={user.id} />
-            {farm && <OwnActions position={position} />}
+            {farm && position && <OwnActions />}
         </>
     );
 }
 
 const styles = StyleSheet.create({
+    explanation: { marginBottom: SPACING.xs },
     summary: { paddingHorizontal: SPACING.l, paddingBottom: SPACING.xs },
 });

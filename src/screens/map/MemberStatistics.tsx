@@ -15,6 +15,7 @@ interface MemberStatisticsProps {
     position: Coordinates & { speedMps?: number | null; accuracyM: number | null };
     /** Where the distance is measured from. Without it, the distance is left out. */
     origin: Coordinates | null;
+    isStale?: boolean;
 }
 
 const UNKNOWN_VALUE = '–';
@@ -31,13 +32,16 @@ function getDistanceStatistic(origin: Coordinates, position: Coordinates): Stati
     };
 }
 
-export default function MemberStatistics({ position, origin }: MemberStatisticsProps): ReactElement {
+export default function MemberStatistics({ position, origin, isStale }: MemberStatisticsProps): ReactElement {
     const { speedMps = null, accuracyM } = position;
     return (
         <StatisticsPanel
             statistics={[
                 ...(origin ? [getDistanceStatistic(origin, position)] : []),
-                { label: 'Speed', value: speedMps === null ? UNKNOWN_VALUE : formatSpeed(speedMps) },
+                {
+                    label: isStale ? 'Last speed' : 'Speed',
+                    value: speedMps === null ? UNKNOWN_VALUE : formatSpeed(speedMps),
+                },
                 { label: 'Accuracy', value: accuracyM === null ? UNKNOWN_VALUE : `±${Math.ceil(accuracyM)} m` },
             ]}
         />

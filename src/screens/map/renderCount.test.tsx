@@ -1,4 +1,4 @@
-import { emitMapReady, getNativeMarkers } from '@test/support/googleMaps';
+import { emitCameraIdle, emitMapReady, getNativeMarkers } from '@test/support/googleMaps';
 
 import { act, screen } from '@testing-library/react-native';
 import MapView, { MapMarker } from 'react-native-maps';
@@ -39,6 +39,7 @@ async function recordCallsOfFix() {
         placemarks: createPlacemarks(),
     });
     emitMapReady();
+    emitCameraIdle({ latitude: FIELD.lat, longitude: FIELD.lng, latitudeDelta: 0.01, longitudeDelta: 0.01 });
     expect(loadIndex.mock.lastCall?.[0]).toHaveLength(PLACEMARK_COUNT);
     expect(getNativeMarkers().map(({ props }) => props.title)).toEqual(
         expect.arrayContaining([/Gate/, /placemarks/, /Maria/].map((pattern) => expect.stringMatching(pattern))),

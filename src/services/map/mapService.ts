@@ -123,7 +123,6 @@ export function createMapService({ cache, lifecycle, notices, profile, team, loc
         if (store.getState().cameraLock === 'ownPosition') lockCameraToOwnPosition();
     });
     lifecycle.sessionEnding.addListener(() => store.setState(INITIAL_STATE));
-    lifecycle.membershipEnding.addListener(() => store.setState(INITIAL_STATE));
     profile.store.subscribe(({ me }, previous) => {
         if (me?.farm?.id !== previous.me?.farm?.id) store.setState(INITIAL_STATE);
     });

@@ -5,11 +5,11 @@ import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useR
 
 import type Leaflet from 'leaflet';
 
-import type { MapSurfaceProps } from '@platform/map';
+import { getCenterOffset, type MapSurfaceProps } from '@platform/map';
 import type { Coordinates } from '@util/geo';
 
 import LeafletClusters from './LeafletClusters';
-import { createLeafletMap, getCenterOffset, LeafletMapContext, offsetPosition } from './leafletMap';
+import { createLeafletMap, LeafletMapContext, offsetPosition } from './leafletMap';
 
 const CAMERA_ANIMATION_SECONDS = 0.3;
 

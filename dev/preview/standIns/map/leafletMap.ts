@@ -3,7 +3,6 @@ import { createContext, use } from 'react';
 import { Asset } from 'expo-asset';
 import Leaflet from 'leaflet';
 
-import type { MapPadding } from '@platform/map';
 import type { Coordinates } from '@util/geo';
 import type { Camera } from '@util/mapCamera';
 
@@ -51,11 +50,6 @@ export function createLeafletMap(container: HTMLElement, camera: Camera, isInter
     const resizeObserver = new ResizeObserver(() => container.clientWidth > 0 && map.invalidateSize());
     resizeObserver.observe(container);
     return map.on('unload', () => resizeObserver.disconnect());
-}
-
-/** Returns how far the center of the padded area lies below the center of the container. */
-export function getCenterOffset({ top, bottom }: MapPadding): number {
-    return (top - bottom) / 2;
 }
 
 /** Returns the position that is drawn offset points below position at zoom. */

@@ -1,58 +1,27 @@
-import {
-    createContext,
-    memo,
-    type ReactElement,
-    type ReactNode,
-    use,
-    useImperativeHandle,
-    useMemo,
-    useRef,
-    useState,
-} from 'react';
+import { type ReactElement, type ReactNode, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Dimensions, StyleSheet } from 'react-native';
 
 import ClusteredMapView from 'react-native-map-clustering';
 import {
     type default as MapView,
-    type LatLng,
+    type Details,
     type MapPressEvent,
     PROVIDER_GOOGLE,
     type Region,
 } from 'react-native-maps';
 import type Supercluster from 'supercluster';
 
-import { CLUSTER_OPTIONS, type ClusteredMarker, type MapSurfaceProps } from '../../map';
+import { CLUSTER_OPTIONS, type MapSurfaceProps } from '../../map';
 import { type ClusterFeature, createMapCluster } from '../../mapCluster';
 import { convertFromLatLng, convertToLatLng, convertToRegion } from './conversions';
-import GoogleMarker from './GoogleMarker';
-
-// ClusteredMapView rebuilds its index whenever its children change, so unclustered content arrives by context.
-const UnclusteredContentContext = createContext<ReactNode>(null);
-
-function UnclusteredContent(): ReactNode {
-    return use(UnclusteredContentContext);
-}
-
-// ClusteredMapView clusters each direct child that has a coordinate prop.
-const ClusterLeaf = memo(function ClusterLeaf({ marker }: { marker: ClusteredMarker; coordinate: LatLng }) {
-    return <GoogleMarker {...marker} />;
-});
-
-function createMapChildren(markers: ClusteredMarker[]): ReactElement[] {
-    // For one render the library looks leaves up by their previous index, which must never be the outlet's.
-    return [
-        <UnclusteredContent key='unclustered' />,
-        ...markers.map((marker) => (
-            <ClusterLeaf key={marker.id} marker={marker} coordinate={convertToLatLng(marker.position)} />
-        )),
-    ];
-}
+import { createMapChildren, UnclusteredContentContext } from './mapChildren';
+import { useStableRegion } from './useStableRegion';
 
 export default function GoogleMapSurface({ ref, ...props }: MapSurfaceProps): ReactElement {
     const { initialCamera, layer, isDarkTheme, isInteractive, padding, clusteredMarkers } = props;
     const mapRef = useRef<MapView>(null);
     const clusterIndexRef = useRef<Supercluster>(null);
-    const lastRegionRef = useRef<Region>(null);
+    const stableRegion = useStableRegion(mapRef, padding);
     const [initialRegion] = useState(() => convertToRegion(initialCamera, Dimensions.get('window').width));
     const mapChildren = useMemo(() => createMapChildren(clusteredMarkers), [clusteredMarkers]);
     const interfaceStyle = isDarkTheme ? 'dark' : 'light';
@@ -66,8 +35,7 @@ export default function GoogleMapSurface({ ref, ...props }: MapSurfaceProps): Re
     }));
 
     function handleMapReady(): void {
-        // A change of theme mounts a new map, which continues where the previous one was.
-        if (lastRegionRef.current) mapRef.current?.animateToRegion(lastRegionRef.current, 0);
+        stableRegion.restoreRegion();
         props.onReady();
     }
 
@@ -77,8 +45,13 @@ export default function GoogleMapSurface({ ref, ...props }: MapSurfaceProps): Re
         props.onPress?.(convertFromLatLng(nativeEvent.coordinate));
     }
 
+    function handleRegionChangeStart(_region: Region, { isGesture }: Details): void {
+        stableRegion.recordMoveStart();
+        if (isGesture) props.onGesture();
+    }
+
     function handleRegionChangeComplete(region: Region): void {
-        lastRegionRef.current = region;
+        stableRegion.recordMoveEnd(region);
         props.onCameraIdle?.(convertFromLatLng(region));
     }
 
@@ -113,7 +86,7 @@ export default function GoogleMapSurface({ ref, ...props }: MapSurfaceProps): Re
                 onMapReady={handleMapReady}
                 onPress={handlePress}
                 onLongPress={({ nativeEvent }) => props.onLongPress?.(convertFromLatLng(nativeEvent.coordinate))}
-                onRegionChangeStart={(_, { isGesture }) => isGesture && props.onGesture()}
+                onRegionChangeStart={handleRegionChangeStart}
                 onRegionChangeComplete={handleRegionChangeComplete}
             >
                 {mapChildren}

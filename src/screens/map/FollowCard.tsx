@@ -1,36 +1,43 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useStore } from 'zustand';
 
+import type { Member } from '@api/schema';
 import AppText from '@components/AppText';
 import Avatar from '@components/Avatar';
 import Button from '@components/Button';
 import FloatingCard from '@components/FloatingCard';
 import Touchable from '@components/Touchable';
 import { useServices } from '@hooks/useServices';
-import { useMember } from '@hooks/useTeam';
+import { useMemberFix } from '@hooks/useTeam';
+import { formatLongAge, isStaleAge } from '@util/fixAge';
 import { getFirstName } from '@util/text';
-import { RADII, SIZES, SPACING } from '@util/theme';
+import { SIZES, SPACING } from '@util/theme';
+
+import StatusText from './StatusText';
+import { useFixAgeMs } from './useFixAgeMs';
 
 /** Names the followed member, returns the camera to them after a gesture, and stops following. */
-export default function FollowBar(): ReactElement | null {
+export default function FollowCard({ member }: { member: Member }): ReactElement {
     const { map } = useServices();
-    const member = useMember(useStore(map.store, (state) => state.follow?.userId));
     const isCameraLocked = useStore(map.store, (state) => state.cameraLock === 'followedMember');
-    if (!member) return null;
+    const ageMs = useFixAgeMs(useMemberFix(member.userId), millisecondsInSecond);
     const firstName = getFirstName(member.displayName);
 
     return (
-        <FloatingCard style={styles.bar}>
+        <FloatingCard style={styles.card}>
             <Touchable onPress={() => map.startFollowing(member.userId)} style={styles.member}>
-                <Avatar person={member} size={32} />
+                <Avatar person={member} appearance={isStaleAge(ageMs) ? 'stale' : 'normal'} />
                 <View style={styles.texts}>
-                    <AppText variant='label' weight='semibold' numberOfLines={1}>
+                    <AppText weight='semibold' numberOfLines={2}>
                         Following {firstName}
                     </AppText>
-                    {!isCameraLocked && (
-                        <AppText variant='caption' color='muted' numberOfLines={1}>
+                    {isCameraLocked ? (
+                        <StatusText text={formatLongAge(ageMs)} isLive={!isStaleAge(ageMs)} />
+                    ) : (
+                        <AppText variant='label' weight='semibold' color='primary'>
                             Tap to re-centre
                         </AppText>
                     )}
@@ -39,7 +46,7 @@ export default function FollowBar(): ReactElement | null {
             <Button
                 label='Stop'
                 accessibilityLabel={`Stop following ${firstName}`}
-                variant='plain'
+                variant='secondary'
                 onPress={map.stopFollowing}
                 style={styles.stop}
             />
@@ -48,15 +55,8 @@ export default function FollowBar(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-    bar: {
-        maxWidth: '100%',
-        alignSelf: 'flex-start',
-        flexDirection: 'row',
-        gap: 0,
-        padding: 0,
-        borderRadius: RADII.pill,
-    },
-    member: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.s, paddingLeft: SPACING.s },
-    texts: { flexShrink: 1 },
+    card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
+    member: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.m },
+    texts: { flex: 1 },
     stop: { minHeight: SIZES.touchTarget },
 });
