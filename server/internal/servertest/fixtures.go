@@ -57,9 +57,13 @@ func (s *Server) CreateFarm(name string) *Farm {
 func (f *Farm) AddMember(displayName string) *Client {
 	f.Owner.Server.t.Helper()
 	member := f.Owner.Server.CreateUser(displayName)
-	inviteCode := DecodeBody[api.Me](f.Owner.Get("/me")).Farm.InviteCode
-	member.Post("/farms/join", JSON{"inviteCode": inviteCode}).RequireSuccess()
+	member.Post("/farms/join", JSON{"inviteCode": f.GetInviteCode()}).RequireSuccess()
 	return member
+}
+
+// GetInviteCode returns the farm's current invite code.
+func (f *Farm) GetInviteCode() string {
+	return DecodeBody[api.Me](f.Owner.Get("/me")).Farm.InviteCode
 }
 
 // AddFriend returns the client of a new user who is an accepted friend of the farm, and the friendship's id. It writes
