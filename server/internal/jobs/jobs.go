@@ -14,7 +14,11 @@ import (
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 )
 
-const maxConcurrentJobs = 4
+const (
+	maxConcurrentJobs = 4
+	// A job that was running when its instance crashed runs again after this long. River's default is an hour.
+	rescueDelay = 2 * river.JobTimeoutDefault
+)
 
 // Queue is the River client with its workers. Services register their work before Start.
 type Queue struct {
@@ -36,9 +40,10 @@ func NewQueue(pool *pgxpool.Pool) (*Queue, error) {
 		return queue.RunPeriodicJob(ctx, job.Args.Name)
 	}))
 	client, err := river.NewClient(riverpgxv5.New(pool), &river.Config{
-		Logger:  slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
-		Queues:  map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
-		Workers: queue.Workers,
+		Logger:               slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Queues:               map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
+		Workers:              queue.Workers,
+		RescueStuckJobsAfter: rescueDelay,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("create River client: %w", err)
