@@ -68,12 +68,12 @@ const styles = StyleSheet.create({
     group: { flexGrow: 0, flexShrink: 0 },
     content: { gap: SPACING.s },
     chip: {
-        minWidth: 60,
+        minWidth: 52,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
         gap: SPACING.s,
-        paddingHorizontal: SPACING.l,
+        paddingHorizontal: SPACING.m,
         borderRadius: RADII.pill,
     },
 });
