@@ -15,42 +15,63 @@ import (
 // pageSpan is the size of the range of seq values that one page covers.
 const pageSpan = 250
 
-// visiblePlacemarks selects the id and seq of each placemark that the user $1, a member of the farm $2, may see.
-const visiblePlacemarks = `(
-	SELECT id, seq FROM placemarks WHERE farm_id = $2
-	UNION ALL
+// sharedPlacemarks selects the id and seq of each placemark that is shared with the user $1.
+const sharedPlacemarks = `(
 	SELECT placemarks.id, seq
 	FROM friendships
 	JOIN placemark_shares ON friendship_id = friendships.id
 	JOIN placemarks ON placemarks.id = placemark_id
 	WHERE provider_user_id = $1
-) AS visible`
+) AS shared`
 
 // ListPlacemarks returns one page of the placemarks of the caller's farm and those shared with the caller.
 func (s *Service) ListPlacemarks(ctx context.Context, caller feature.Caller, cursor *string) (api.PlacemarkList, error) {
-	pageIndex, err := parsePageIndex(cursor)
+	minPageIndex, err := parsePageIndex(cursor)
 	if err != nil {
 		return api.PlacemarkList{}, err
 	}
-	startSeq, endSeq := pageIndex*pageSpan, (pageIndex+1)*pageSpan
-	ids, err := postgres.QueryValues[uuid.UUID](ctx, s.Pool,
-		`SELECT id FROM `+visiblePlacemarks+` WHERE seq >= $3 AND seq < $4`, caller.UserID, caller.FarmID, startSeq, endSeq)
+	// A range in which the caller sees nothing is skipped, so no page is empty while others follow.
+	pageIndex, err := findPageIndex(ctx, s.Pool, caller, minPageIndex)
+	if err != nil || pageIndex == nil {
+		return api.PlacemarkList{Items: []api.Placemark{}}, err
+	}
+	placemarks, err := listPage(ctx, s.Pool, caller, *pageIndex)
 	if err != nil {
 		return api.PlacemarkList{}, err
 	}
-	placemarks, err := listByIDs(ctx, s.Pool, ids)
-	if err != nil {
-		return api.PlacemarkList{}, err
+	nextPageIndex, err := findPageIndex(ctx, s.Pool, caller, *pageIndex+1)
+	if err != nil || nextPageIndex == nil {
+		return api.PlacemarkList{Items: placemarks}, err
 	}
+	return api.PlacemarkList{Items: placemarks, NextCursor: new(strconv.FormatInt(*nextPageIndex, 10))}, nil
+}
+
+// findPageIndex returns the first page from minPageIndex on in which the caller sees a placemark, or nil.
+func findPageIndex(ctx context.Context, db postgres.Querier, caller feature.Caller, minPageIndex int64) (*int64, error) {
+	return postgres.QueryValue[*int64](ctx, db, `
+		SELECT least(
+			(SELECT min(seq) FROM placemarks WHERE farm_id = $2 AND seq >= $3),
+			(SELECT min(seq) FROM `+sharedPlacemarks+` WHERE seq >= $3)
+		) / $4`,
+		caller.UserID, caller.FarmID, minPageIndex*pageSpan, pageSpan)
+}
+
+func listPage(ctx context.Context, db postgres.Querier, caller feature.Caller, pageIndex int64) ([]api.Placemark, error) {
+	ids, err := postgres.QueryValues[uuid.UUID](ctx, db, `
+		SELECT id FROM placemarks WHERE farm_id = $2 AND seq >= $3 AND seq < $4
+		UNION ALL
+		SELECT id FROM `+sharedPlacemarks+` WHERE seq >= $3 AND seq < $4`,
+		caller.UserID, caller.FarmID, pageIndex*pageSpan, (pageIndex+1)*pageSpan)
+	if err != nil {
+		return nil, err
+	}
+	placemarks, err := listByIDs(ctx, db, ids)
 	for index, placemark := range placemarks {
 		if placemark.FarmID != caller.FarmID {
 			placemarks[index] = redactForFriend(placemark, caller.UserID)
 		}
 	}
-	nextCursor, err := postgres.QueryValue[*string](ctx, s.Pool,
-		`SELECT (min(seq) / $4)::text FROM `+visiblePlacemarks+` WHERE seq >= $3`,
-		caller.UserID, caller.FarmID, endSeq, pageSpan)
-	return api.PlacemarkList{Items: placemarks, NextCursor: nextCursor}, err
+	return placemarks, err
 }
 
 // parsePageIndex decodes a cursor. Unlike a keyset cursor, it does not depend on the content of the previous page.

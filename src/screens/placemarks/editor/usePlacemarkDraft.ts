@@ -40,7 +40,10 @@ export function usePlacemarkDraft(
         drafts.clearDraft(id);
     }
 
-    const markSaved = useDiscardGuard(hasChanges);
+    const markSaved = useDiscardGuard(hasChanges, () => {
+        closeDraft();
+        values.addedPhotos.forEach((photo) => void photos.discardPhoto(photo.id));
+    });
 
     useEffect(() => {
         const isStored = drafts.getDraft()?.id === id;
