@@ -153,3 +153,16 @@ test('as a provider', async ({ openPhone }) => {
     await openTab(emptyPage, 'Places');
     await captureScreen(emptyPage, 'places-provider-empty');
 });
+
+test('choosing a placemark for a friend', async ({ openPhone }) => {
+    const page = await openPhone((await createDemoFarm()).anna);
+    await openTab(page, 'More');
+    await getButton(page, /^Friends/).click();
+    await getButton(page, 'Chat with Dana Cole').click();
+    await getButton(page, 'Send a placemark').click();
+    await captureScreen(page, 'placemark-picker');
+
+    await getPlacemarkRow(page, 'Long Acre gate').click();
+    await expect(getText(page, 'Share with Dana?')).toBeVisible();
+    await captureScreen(page, 'placemark-share');
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatCount } from '@util/text';
 import { SPACING } from '@util/theme';
 
 import TextField from './TextField';
@@ -20,7 +21,8 @@ export default function PlacemarkSearchField({
         <View style={styles.field}>
             <TextField
                 label='Find by name'
-                hint={`${matchCount} found`}
+                hint={formatCount(matchCount, 'placemark')}
+                placeholder='Search'
                 icon='search'
                 autoCorrect={false}
                 returnKeyType='search'

@@ -7,13 +7,13 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { describeError } from '@api/errors';
-import { createTextSchema } from '@api/textSchema';
+import { createShortCodeSchema } from '@api/shortCodeSchema';
 import ActionBar from '@components/ActionBar';
 import AppText from '@components/AppText';
 import Button from '@components/Button';
+import FactList, { type Fact } from '@components/FactList';
 import FormScrollView from '@components/FormScrollView';
 import FormTextField from '@components/FormTextField';
-import IconTile from '@components/IconTile';
 import OfflineStrip from '@components/OfflineStrip';
 import Screen from '@components/Screen';
 import StackHeader from '@components/StackHeader';
@@ -25,14 +25,14 @@ const ERROR_TEXTS = {
     already_member: 'This code belongs to a member of your farm',
 };
 
-const FORM_SCHEMA = z.object({ friendCode: createTextSchema('TypedCode', 'Enter their friend code') });
+const FORM_SCHEMA = z.object({ friendCode: createShortCodeSchema('Enter their friend code') });
 
-const FRIEND_PERMISSIONS = [
-    { icon: 'chatbubbles', tone: 'primary', text: 'Can chat with your members' },
-    { icon: 'checkbox', tone: 'primary', text: 'Can be given tasks' },
-    { icon: 'location', tone: 'primary', text: 'Sees only the placemarks you share' },
-    { icon: 'eye-off', tone: 'neutral', text: 'Never sees positions, tracks or the farm chat' },
-] as const;
+const FRIEND_PERMISSIONS: Fact[] = [
+    { icon: 'chatbubbles', text: 'Can chat with your members' },
+    { icon: 'checkbox', text: 'Can be given tasks' },
+    { icon: 'location', text: 'Sees only the placemarks you share' },
+    { icon: 'eye-off', text: 'Never sees positions, tracks or the farm chat' },
+];
 
 export default function AddFriendScreen({ route }: StaticScreenProps<{ farmId: string }>): ReactElement {
     const { friends, notices } = useServices();
@@ -59,7 +59,7 @@ export default function AddFriendScreen({ route }: StaticScreenProps<{ farmId: s
     return (
         <Screen>
             <StackHeader title='Add a friend' />
-            <OfflineStrip text='Adding a friend needs one.' />
+            <OfflineStrip text='You can’t add a friend right now.' />
             <FormScrollView>
                 <AppText color='muted'>
                     Ask the service provider for their 8-character code. They find it in Headland under More, Friends.
@@ -68,7 +68,7 @@ export default function AddFriendScreen({ route }: StaticScreenProps<{ farmId: s
                     control={control}
                     name='friendCode'
                     label='Friend code'
-                    icon='key-outline'
+                    placeholder='XXXX XXXX'
                     autoFocus
                     autoCapitalize='characters'
                     autoComplete='off'
@@ -76,12 +76,9 @@ export default function AddFriendScreen({ route }: StaticScreenProps<{ farmId: s
                     returnKeyType='send'
                     onSubmitEditing={() => sendRequest()}
                 />
-                {FRIEND_PERMISSIONS.map(({ icon, tone, text }) => (
-                    <View key={icon} style={styles.permission}>
-                        <IconTile icon={icon} tone={tone} />
-                        <AppText style={styles.permissionText}>{text}</AppText>
-                    </View>
-                ))}
+                <View style={styles.permissions}>
+                    <FactList facts={FRIEND_PERMISSIONS} />
+                </View>
             </FormScrollView>
             <ActionBar>
                 <Button label='Send request' onPress={sendRequest} isBusy={formState.isSubmitting} />
@@ -91,6 +88,6 @@ export default function AddFriendScreen({ route }: StaticScreenProps<{ farmId: s
 }
 
 const styles = StyleSheet.create({
-    permission: { flexDirection: 'row', alignItems: 'center', gap: SPACING.m },
-    permissionText: { flex: 1 },
+    // FactList and the form each have a padding.
+    permissions: { marginHorizontal: -SPACING.l },
 });

@@ -37,7 +37,7 @@ export default function FriendsScreen(): ReactElement {
     return (
         <Screen>
             <StackHeader title='Friends' />
-            <OfflineStrip text='Changes to friends need one.' />
+            <OfflineStrip text='Friends can’t be changed right now.' />
             <ScrollView contentContainerStyle={styles.content}>
                 <View style={styles.cards}>
                     {receivedRequests.map((friendship) => (

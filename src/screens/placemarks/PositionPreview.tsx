@@ -15,13 +15,15 @@ interface PositionPreviewProps {
     style: StyleProp<ViewStyle>;
 }
 
+const PREVIEW_ZOOM = 15.5;
+
 /** A small, non-interactive map that is centered on position. */
 export default function PositionPreview({ type, position: { lat, lng }, style }: PositionPreviewProps): ReactElement {
     const { isAvailable } = useServices().platform.map;
     const colors = useColors();
     const cameraRef = useRef<MapCameraHandle>(null);
 
-    useEffect(() => cameraRef.current?.centerOnPosition({ lat, lng }), [lat, lng]);
+    useEffect(() => cameraRef.current?.fitCoordinates([{ lat, lng }], { maxZoom: PREVIEW_ZOOM }), [lat, lng]);
 
     return (
         <View style={[{ backgroundColor: colors.border }, style]}>

@@ -102,6 +102,7 @@ export default function PlacemarkEditorScreen({ route }: StaticScreenProps<Place
                     name='note'
                     label='Note'
                     hint='Optional'
+                    placeholder='What should others know?'
                     multiline
                     style={styles.note}
                 />
@@ -113,7 +114,7 @@ export default function PlacemarkEditorScreen({ route }: StaticScreenProps<Place
                 <Button
                     label='Save placemark'
                     onPress={saving.runAction}
-                    isBusy={saving.isRunning}
+                    isBusy={saving.isRunning || form.formState.isSubmitSuccessful}
                     isDisabled={isDeleted}
                 />
             </ActionBar>

@@ -8,12 +8,15 @@ import type { PlacemarkType } from '@api/schema';
 import AppText from '@components/AppText';
 import FieldError from '@components/FieldError';
 import FieldLabel from '@components/FieldLabel';
+import Icon from '@components/Icon';
+import Touchable from '@components/Touchable';
+import { useColors } from '@hooks/useColors';
 import { useLocationAccess } from '@hooks/useLocationAccess';
 import { type PlacemarkPosition, shouldAdoptReading } from '@services/placemarks/placemarkForm';
 import { formatCoordinates } from '@util/coordinateText';
-import { SPACING } from '@util/theme';
+import { RADII, SPACING } from '@util/theme';
 
-import PositionCard from '../PositionCard';
+import PositionPreview from '../PositionPreview';
 import type { PlacemarkFormControl } from './formControl';
 import OwnPositionButton from './OwnPositionButton';
 import { useRecentReading } from './useRecentReading';
@@ -27,6 +30,7 @@ const MAX_RELIABLE_ACCURACY_M = 50;
 
 export default function PositionField({ control, type }: PositionFieldProps): ReactElement {
     const navigation = useNavigation();
+    const colors = useColors();
     const { field, fieldState } = useController({ control, name: 'position' });
     const { value: position, onChange } = field;
     const { isAvailable } = useLocationAccess();
@@ -45,18 +49,28 @@ export default function PositionField({ control, type }: PositionFieldProps): Re
                 hint={isInaccurate ? 'Weak GPS: check it on the map' : `Tap the map to ${position ? 'move' : 'set'} it`}
                 hintColor={isInaccurate ? 'warning' : 'muted'}
             />
-            <PositionCard
-                type={type}
-                position={position}
-                accessibilityLabel={`${title}. Choose on the map`}
-                action={<OwnPositionButton reading={reading} onSelect={onChange} />}
-                onPress={() => navigation.navigate('PositionPicker', { type, position })}
-            >
-                <AppText weight='semibold'>{title}</AppText>
-                <AppText variant='label' color='muted'>
-                    {position ? formatCoordinates(position) : 'Choose it on the map'}
-                </AppText>
-            </PositionCard>
+            <View style={[styles.card, { backgroundColor: colors.subtle }]}>
+                <Touchable
+                    aria-label={`${title}. Choose on the map`}
+                    onPress={() => navigation.navigate('PositionPicker', { type, position })}
+                    style={styles.content}
+                >
+                    {position ? (
+                        <PositionPreview type={type} position={position} style={styles.map} />
+                    ) : (
+                        <View style={[styles.map, styles.placeholder, { backgroundColor: colors.primarySoft }]}>
+                            <Icon source='map-outline' color={colors.primary} size={32} />
+                        </View>
+                    )}
+                    <View style={styles.texts}>
+                        <AppText weight='semibold'>{title}</AppText>
+                        <AppText variant='label' color='muted'>
+                            {position ? formatCoordinates(position) : 'Choose it on the map'}
+                        </AppText>
+                    </View>
+                </Touchable>
+                <OwnPositionButton reading={reading} onSelect={onChange} />
+            </View>
             <FieldError text={fieldState.error?.message} />
         </View>
     );
@@ -64,10 +78,15 @@ export default function PositionField({ control, type }: PositionFieldProps): Re
 
 function getTitle(position: PlacemarkPosition | null, isLocationAvailable: boolean): string {
     if (!position) return isLocationAvailable ? 'Waiting for GPS…' : 'Location is off';
-    if (position.accuracyM === undefined) return 'Set on the map';
+    if (position.accuracyM === undefined) return 'Marked position';
     return position.accuracyM === null ? 'My position' : `My position · ±${Math.round(position.accuracyM)}\u00A0m`;
 }
 
 const styles = StyleSheet.create({
     field: { gap: SPACING.s },
+    card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.control, overflow: 'hidden' },
+    content: { flex: 1, flexDirection: 'row', gap: SPACING.m },
+    map: { width: 104, minHeight: 96 },
+    placeholder: { alignItems: 'center', justifyContent: 'center' },
+    texts: { flex: 1, justifyContent: 'center', paddingVertical: SPACING.s },
 });

@@ -31,7 +31,12 @@ export default function TypeField({ type: selectedType, onChange }: TypeFieldPro
                         style={[styles.option, { backgroundColor: isSelected ? fillColor : colors.subtle }]}
                     >
                         <Icon source={icon} color={isSelected ? FIXED_COLORS.white : colors[iconColor]} size={26} />
-                        <AppText variant='caption' weight='semibold' style={isSelected && styles.selectedLabel}>
+                        <AppText
+                            variant='caption'
+                            weight='semibold'
+                            isCentered
+                            style={[styles.label, isSelected && styles.selectedLabel]}
+                        >
                             {shortLabel}
                         </AppText>
                     </Touchable>
@@ -45,13 +50,15 @@ const styles = StyleSheet.create({
     group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.s },
     option: {
         flexGrow: 1,
-        minWidth: 58,
         minHeight: 64,
         alignItems: 'center',
         justifyContent: 'center',
         gap: 2,
-        padding: SPACING.xs,
+        paddingHorizontal: 2,
+        paddingVertical: SPACING.xs,
         borderRadius: RADII.control,
     },
+    // Makes the options equally wide at the default text size. With larger text they wrap.
+    label: { minWidth: 54 },
     selectedLabel: { color: FIXED_COLORS.white },
 });

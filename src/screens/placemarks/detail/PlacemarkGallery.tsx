@@ -7,7 +7,7 @@ import { useOwnerPhotos } from '@hooks/useOwnerPhotos';
 import type { OwnerPhoto } from '@services/photos/photo';
 import { RADII, SPACING } from '@util/theme';
 
-import PlacemarkPhoto from './PlacemarkPhoto';
+import PlacemarkPhoto from '../PlacemarkPhoto';
 
 /** A mosaic of all photos. A tap opens the viewer. */
 export default function PlacemarkGallery({ placemark }: { placemark: Placemark }): ReactElement | null {
