@@ -114,7 +114,7 @@ func TestOutsiderNeverReceivesMemberData(t *testing.T) {
 			}
 
 			s.server.WaitForPushes()
-			secrets := append(s.listMemberSecrets(), "farmGroup", "Tank is nearly full")
+			secrets := append(s.listMemberSecrets(), messageText)
 			if involvedFriend[column+1] != http.StatusOK {
 				secrets = append(secrets, recordIDs...)
 			}

@@ -15,6 +15,8 @@ import (
 // trackedLatitude is the latitude of every fix and of no placemark, so it identifies a leaked position.
 const trackedLatitude = 47.654321
 
+const messageText = "Tank is nearly full"
+
 // scenario creates the records that calls refer to.
 type scenario struct {
 	*Farm
@@ -129,7 +131,7 @@ func (s scenario) openConversation() uuid.UUID {
 }
 
 func (s scenario) newMessage() JSON {
-	return JSON{"id": uuid.New(), "conversationId": s.getConversationID(), "kind": "text", "text": "Tank is nearly full"}
+	return JSON{"id": uuid.New(), "conversationId": s.getConversationID(), "kind": "text", "text": messageText}
 }
 
 // getConversationID returns the direct conversation with an involved friend, and otherwise the farm chat.

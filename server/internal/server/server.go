@@ -28,10 +28,11 @@ import (
 const (
 	readHeaderTimeout = 20 * time.Second
 	// transferTimeout allows for a photo on a slow mobile connection.
-	transferTimeout = 5 * time.Minute
-	idleTimeout     = 2 * time.Minute
-	shutdownTimeout = 20 * time.Second
-	maxHeaderBytes  = 32 << 10
+	transferTimeout    = 5 * time.Minute
+	idleTimeout        = 2 * time.Minute
+	shutdownTimeout    = 20 * time.Second
+	jobShutdownTimeout = 5 * time.Second
+	maxHeaderBytes     = 32 << 10
 )
 
 // Options are what an entry point supplies.
@@ -121,8 +122,12 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 	case <-ctx.Done():
 	}
 
-	defer s.gateway.Close()
-	return serveHTTP(ctx, listener, s.Handler)
+	serveErr := serveHTTP(ctx, listener, s.Handler)
+	s.gateway.Close()
+	// Running jobs get this long to finish before stopBackground cancels them.
+	jobsCtx, cancel := context.WithTimeout(backgroundCtx, jobShutdownTimeout)
+	defer cancel()
+	return errors.Join(serveErr, s.Jobs.Stop(jobsCtx))
 }
 
 // Close releases the database connections.
