@@ -2,7 +2,7 @@ import createClient, { type Client } from 'openapi-fetch';
 
 import type { Network } from '@platform/network';
 
-import { ApiError, ConnectionError } from './errors';
+import { ApiError, ConnectionError, hasErrorCode } from './errors';
 import type { ErrorBody, paths } from './schema';
 
 export type HttpClient = Client<paths>;
@@ -60,4 +60,11 @@ export async function readIfModified<Data>(
 ): Promise<{ data: Data; etag: string | null } | null> {
     const { data, response } = await awaitSuccess(sendRequest(etag ? { 'If-None-Match': etag } : {}));
     return response.status === NOT_MODIFIED ? null : { data: data as Data, etag: response.headers.get('ETag') };
+}
+
+/** Like readResponse, but a record that is already gone counts as deleted. */
+export async function readDeletionResponse(pendingResponse: PendingResponse<unknown>): Promise<void> {
+    await awaitSuccess(pendingResponse).catch((error: unknown) => {
+        if (!hasErrorCode(error, 'not_found')) throw error;
+    });
 }
