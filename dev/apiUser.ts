@@ -7,7 +7,7 @@ export interface ApiUser extends Session {
     serverUrl: string;
 }
 
-function createApi(serverUrl: string, token: string | null): HttpClient {
+export function createApi(serverUrl: string, token: string | null): HttpClient {
     const sendRequest = (request: Request, signal: AbortSignal): Promise<Response> => fetch(request, { signal });
     return createHttpClient({ network: { serverUrl, sendRequest }, getToken: () => token });
 }

@@ -17,6 +17,9 @@ import (
 	"headland/internal/validation"
 )
 
+// maxRequestBytes ends the reading of any request. JSON bodies and photos have lower limits of their own.
+const maxRequestBytes = 40 << 20
+
 // Options are the inputs of NewRouter.
 type Options struct {
 	Config       config.Config
@@ -41,7 +44,7 @@ func NewRouter(options Options) (http.Handler, error) {
 		return nil, err
 	}
 	router := chi.NewRouter()
-	router.Use(middleware.Recoverer)
+	router.Use(middleware.Recoverer, middleware.RequestSize(maxRequestBytes))
 	router.NotFound(writeUnknownRoute)
 	router.MethodNotAllowed(writeUnknownRoute)
 	router.Handle("/socket.io/", options.SocketHandler)

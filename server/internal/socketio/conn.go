@@ -2,6 +2,7 @@ package socketio
 
 import (
 	"context"
+	"log/slog"
 	"sync"
 
 	"github.com/coder/websocket"
@@ -54,6 +55,7 @@ func (c *Conn) enqueueFrame(frame Frame) {
 		return
 	}
 	if c.queuedBytes+len(frame) > c.maxQueuedBytes {
+		slog.Warn("socket closed because its client does not read", "connectionId", c.id, "queuedBytes", c.queuedBytes)
 		c.isClosing = true
 		c.Close()
 		return
