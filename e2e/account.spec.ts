@@ -85,6 +85,20 @@ test('a removed member copies an unsent change and cannot return with the old co
     await expect(getText(tomsPage, 'No farm has this code')).toBeVisible();
 });
 
+test('an owner hands the farm over and then leaves it', async ({ openPhone }) => {
+    const page = await openPhone((await createTeam()).anna);
+    await openMoreItem(page, 'Members');
+    await getButton(page, /^Tom Keller/).click();
+    await getButton(page, 'Hand over the farm').click();
+    await answerDialog(page, 'Hand over the farm');
+    await expect(getButton(page, /^Tom Keller/)).toContainText('Owner');
+
+    await getButton(page, 'Leave farm').click();
+    await answerDialog(page, 'Leave farm');
+
+    await expect(getText(page, 'Welcome to Headland')).toBeVisible();
+});
+
 test("the farm's screens all open after a member has deleted their account", async ({ openPhone }) => {
     const { anna, tom } = await createDemoFarm();
     const [page, tomsPage] = await Promise.all([openPhone(anna), openPhone(tom)]);

@@ -48,9 +48,22 @@ test('farm setup', async ({ openPhone }) => {
     await getButton(page, 'Open Headland').click();
     const { anna, farm } = await createTeam();
     await setDeviceState(page, { areNotificationsAllowed: false });
-    await requestFriendship(anna, farm.id, rob);
     await captureMoreItem(page, 'Create or join a farm', 'farm-setup-later');
+    await requestFriendship(anna, farm.id, rob);
+    await getButton(page, 'Dismiss notice').click();
     await captureScreen(page, 'more-provider');
+});
+
+test('farm setup with a poor connection', async ({ openPhone }) => {
+    const page = await openPhone(await createUser('Rob Fischer'), {
+        preparePage: (newPage) => newPage.route('**/friendships', () => {}),
+    });
+    await captureScreen(page, 'farm-setup-loading');
+
+    await setDeviceState(page, { isAirplaneMode: true });
+    await page.reload();
+    await expect(getText(page, 'Welcome to Headland')).toBeVisible();
+    await captureScreen(page, 'farm-setup-offline');
 });
 
 test('admin', async ({ openPhone }) => {
@@ -61,9 +74,11 @@ test('admin', async ({ openPhone }) => {
 
     await openMoreItem(page, 'Members');
     await captureScreen(page, 'members');
+    await captureDialog(page, 'Replace code', 'members-replace-code');
     await getButton(page, /^Tom Keller/).click();
     await captureScreen(page, 'members-actions');
     await captureDialog(page, 'Remove from farm', 'members-remove');
+    await captureDialog(page, 'Hand over the farm', 'members-hand-over');
 });
 
 test('member', async ({ openPhone }) => {

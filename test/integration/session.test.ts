@@ -126,6 +126,17 @@ describe('account deletion', () => {
         expect(phone.session.store.getState().hasExpired).toBe(false);
     });
 
+    test('succeeds when it is repeated after a lost reply', async () => {
+        const phone = await startPhone((await createTeam()).tom);
+        phone.socket.closeConnection();
+        loseNextReply(phone, 'DELETE');
+        await expect(phone.session.deleteAccount()).rejects.toThrow(ConnectionError);
+
+        await phone.session.deleteAccount();
+
+        expect(phone.credentials.getToken()).toBeNull();
+    });
+
     test('that is refused keeps the session', async () => {
         const { anna } = await createTeam();
         const phone = await startPhone(anna);

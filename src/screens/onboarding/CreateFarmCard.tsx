@@ -38,6 +38,7 @@ export default function CreateFarmCard({ prepareSubmission }: FarmFormProps): Re
                 control={form.control}
                 name='name'
                 label='Farm name'
+                placeholder='What your team calls it'
                 characterLimit={TEXT_LIMITS.FarmName.maxLength}
                 autoCapitalize='words'
                 enterKeyHint='done'

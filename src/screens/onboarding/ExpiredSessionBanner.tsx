@@ -9,6 +9,6 @@ export default function ExpiredSessionBanner(): ReactElement {
     const text =
         totalCount === 0
             ? 'Your session has ended. Sign in again to continue.'
-            : `Sign in to the same account to send your ${formatCount(totalCount, 'unsent change')}. Signing in as someone else discards what is unsent.`;
+            : `This phone has ${formatCount(totalCount, 'unsent change')}. Sign in to the same account, or that work is discarded.`;
     return <Banner icon='lock-closed' title='You were signed out' text={text} />;
 }

@@ -28,7 +28,7 @@ export default function ProviderScreen(): ReactElement {
                 <ScreenIntroduction
                     icon='construct'
                     title='Give farms your code'
-                    text="A farm's admin adds you as a friend with it, and you accept. You can find it again under More."
+                    text="A farm's admin uses it to add you as a friend. You can find it again under More."
                 />
                 <FriendCodeCard style={styles.card} />
                 <FactList facts={FACTS} />

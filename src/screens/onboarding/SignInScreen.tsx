@@ -83,7 +83,7 @@ export default function SignInScreen(): ReactElement {
             <PasskeySignIn />
             {platform.SignInFooter && <platform.SignInFooter />}
             <AppText variant='label' color='muted' isCentered style={styles.footnote}>
-                New here? Your first code creates your account.
+                New here? A code creates your account.
             </AppText>
         </HeroLayout>
     );

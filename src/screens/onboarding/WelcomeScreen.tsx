@@ -68,6 +68,7 @@ export default function WelcomeScreen(): ReactElement {
                         name='displayName'
                         label='Your name'
                         hint='Shown to your team'
+                        placeholder='First and last name'
                         autoComplete='name'
                         autoCapitalize='words'
                         enterKeyHint='done'

@@ -19,7 +19,7 @@ import { useMembers } from '@hooks/useTeam';
 import { FORMER_MEMBER_NAME } from '@util/text';
 import { SPACING } from '@util/theme';
 
-import { OWNER_ERROR_TEXTS } from './LeaveFarmButton';
+import { OWNER_ERROR_TEXTS } from './memberActionTexts';
 
 const DELETED_DATA: Fact[] = [
     { icon: 'person', text: 'Your name, e-mail address and passkeys' },
@@ -29,7 +29,7 @@ const DELETED_DATA: Fact[] = [
 
 const RETAINED_DATA: Fact[] = [
     { icon: 'location', text: "Placemarks and tasks you created pass to the farm's owner" },
-    { icon: 'chatbubbles', text: `Your messages, comments and tracks show "${FORMER_MEMBER_NAME}"` },
+    { icon: 'chatbubbles', text: `Your messages, comments and tracks show “${FORMER_MEMBER_NAME}”` },
 ];
 
 export default function DeleteAccountScreen(): ReactElement {
@@ -44,9 +44,9 @@ export default function DeleteAccountScreen(): ReactElement {
     const deletion = useConfirmedAction(
         {
             icon: 'trash-outline',
-            title: deletedFarm ? `Delete your account and ${deletedFarm.name}?` : 'Delete your account?',
+            title: deletedFarm ? 'Delete your account and your farm?' : 'Delete your account?',
             text: deletedFarm
-                ? 'Your account and the farm with everything in it are deleted for good.'
+                ? `Your account and ${deletedFarm.name}, with everything in it, are deleted for good.`
                 : 'Your personal data is deleted for good. Your work stays with the farm, without your name.',
             confirmLabel: 'Delete for good',
             isDestructive: true,

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 
 import { format } from 'date-fns/format';
 
@@ -7,7 +6,6 @@ import type { Farm, Member } from '@api/schema';
 import Avatar from '@components/Avatar';
 import Sheet from '@components/Sheet';
 import SheetHeader from '@components/SheetHeader';
-import { useColors } from '@hooks/useColors';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useMe } from '@hooks/useMe';
 import { useOpenDirectChat } from '@hooks/useOpenDirectChat';
@@ -60,7 +58,6 @@ function ActionRow({
     onClose,
 }: MemberActionsSheetProps & { action: MemberAction }): ReactElement {
     const services = useServices();
-    const colors = useColors();
     const { confirmation, successTitle } = describeMemberAction(action, member.displayName, farm.name);
     const { runAction, isRunning } = useConfirmedAction(
         confirmation,
@@ -76,9 +73,8 @@ function ActionRow({
             icon={confirmation.icon}
             tone={action === 'remove' ? 'danger' : 'primary'}
             title={confirmation.confirmLabel}
-            trailing={isRunning && <ActivityIndicator aria-hidden color={colors.primary} />}
             hasSeparator={false}
-            isDisabled={isRunning}
+            isBusy={isRunning}
             onPress={runAction}
         />
     );

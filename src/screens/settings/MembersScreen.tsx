@@ -12,7 +12,7 @@ import { useServices } from '@hooks/useServices';
 import { useMember, useMembers } from '@hooks/useTeam';
 
 import InviteSection from './InviteSection';
-import LeaveFarmButton from './LeaveFarmButton';
+import LeaveFarmRow from './LeaveFarmRow';
 import MemberActionsSheet from './MemberActionsSheet';
 import MemberRow from './MemberRow';
 import NoMembersState from './NoMembersState';
@@ -43,7 +43,7 @@ export default function MembersScreen(): ReactElement | null {
                     ListFooterComponent={
                         <>
                             {members.length === 1 && <NoMembersState />}
-                            <LeaveFarmButton farm={farm} memberCount={members.length} />
+                            <LeaveFarmRow farm={farm} memberCount={members.length} />
                         </>
                     }
                 />

@@ -70,5 +70,5 @@ test('the confirmation tells an only member that the farm is deleted with the ac
 
     await pressButton('Delete my account');
 
-    expect(screen.getByText('Delete your account and North Field?')).toBeOnTheScreen();
+    expect(screen.getByText('Delete your account and your farm?')).toBeOnTheScreen();
 });

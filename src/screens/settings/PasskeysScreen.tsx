@@ -5,6 +5,7 @@ import ActionBar from '@components/ActionBar';
 import AppText from '@components/AppText';
 import Button from '@components/Button';
 import EmptyState from '@components/EmptyState';
+import IconTile from '@components/IconTile';
 import LoadingState from '@components/LoadingState';
 import OfflineStrip from '@components/OfflineStrip';
 import Screen from '@components/Screen';
@@ -24,6 +25,13 @@ const ERROR_TEXTS = {
     passkey_exists: 'This passkey is already saved',
     passkey_limit_reached: 'You have too many passkeys. Remove one first',
 };
+
+const DECORATIONS = [
+    <IconTile key='face' icon={{ material: 'face-recognition' }} tone='info' />,
+    <IconTile key='key' icon='key' tone='warning' />,
+    <IconTile key='lock' icon='lock-closed' tone='warning' />,
+    <IconTile key='phone' icon='phone-portrait' tone='info' />,
+];
 
 export default function PasskeysScreen(): ReactElement {
     const loadState = useLoadState(useServices().passkeys.collection);
@@ -52,7 +60,7 @@ function PasskeyList(): ReactElement {
 
     if (records.length === 0) {
         return (
-            <EmptyState icon='finger-print' title='Sign in with one tap' text={EXPLANATION}>
+            <EmptyState icon='finger-print' decorations={DECORATIONS} title='Sign in with one tap' text={EXPLANATION}>
                 {addButton}
             </EmptyState>
         );

@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
         paddingVertical: SPACING.s,
     },
     texts: { flex: 1 },
-    nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
+    nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.s },
     name: { flexShrink: 1 },
 });

@@ -3,6 +3,8 @@ import type { IconSource } from '@components/Icon';
 import type { MemberAction } from '@services/farm/memberActions';
 import { FORMER_MEMBER_NAME } from '@util/text';
 
+export const OWNER_ERROR_TEXTS = { farm_has_members: 'Your farm has other members. Hand it to one of them first' };
+
 interface MemberActionTexts {
     /** Its icon and confirmLabel also label the row that offers the action. */
     confirmation: Omit<Confirmation, 'icon'> & { icon: IconSource };
@@ -43,7 +45,7 @@ export function describeMemberAction(action: MemberAction, memberName: string, f
             confirmation: {
                 icon: 'person-remove',
                 title: `Remove ${memberName}?`,
-                text: `They lose the map, chats and tasks of ${farmName} at once, and their machine session ends. Their tasks stay and show "${FORMER_MEMBER_NAME}". The invite code is replaced.`,
+                text: `They lose the map, chats and tasks of ${farmName} at once, and their machine session ends. Their tasks stay and show “${FORMER_MEMBER_NAME}”. The invite code is replaced.`,
                 confirmLabel: 'Remove from farm',
                 isDestructive: true,
             },

@@ -100,12 +100,14 @@ export function createSessionService(dependencies: Dependencies): SessionService
             void revokeEndedSessions();
         },
         async deleteAccount() {
+            const isRetry = isDeletionPending;
             isDeletionPending = true;
             try {
                 await readResponse(createClientWithToken(credentials.getToken()).DELETE('/me'));
             } catch (error) {
                 isDeletionPending = error instanceof ConnectionError;
-                throw error;
+                const isAlreadyDeleted = isRetry && hasErrorCode(error, 'unauthorized');
+                if (!isAlreadyDeleted) throw error;
             }
             await endSessionAndDiscardOutbox();
         },

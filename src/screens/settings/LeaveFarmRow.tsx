@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import type { Farm } from '@api/schema';
 import AppText from '@components/AppText';
-import Button from '@components/Button';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useMe } from '@hooks/useMe';
 import { useServices } from '@hooks/useServices';
@@ -11,10 +10,11 @@ import { useUnsentCounts } from '@hooks/useUnsentCounts';
 import { FORMER_MEMBER_NAME, formatCount } from '@util/text';
 import { SPACING } from '@util/theme';
 
-export const OWNER_ERROR_TEXTS = { farm_has_members: 'Your farm has other members. Hand it to one of them first' };
+import { OWNER_ERROR_TEXTS } from './memberActionTexts';
+import MenuRow from './MenuRow';
 
 /** Leaves the farm, or deletes it for an owner who is alone. Any other owner is told to hand it over first. */
-export default function LeaveFarmButton({ farm, memberCount }: { farm: Farm; memberCount: number }): ReactElement {
+export default function LeaveFarmRow({ farm, memberCount }: { farm: Farm; memberCount: number }): ReactElement {
     const services = useServices();
     const { user } = useMe();
     const { totalCount } = useUnsentCounts();
@@ -24,7 +24,7 @@ export default function LeaveFarmButton({ farm, memberCount }: { farm: Farm; mem
         {
             icon: 'exit-outline',
             title: `Leave ${farm.name}?`,
-            text: `You lose its map, chats and tasks, and need an invite code to return. Your messages and tracks stay and show "${FORMER_MEMBER_NAME}".${unsentWarning}`,
+            text: `You lose its map, chats and tasks, and need an invite code to return. Your messages and tracks stay and show “${FORMER_MEMBER_NAME}”.${unsentWarning}`,
             confirmLabel: 'Leave farm',
             isDestructive: true,
         },
@@ -45,24 +45,24 @@ export default function LeaveFarmButton({ farm, memberCount }: { farm: Farm; mem
     const isOwner = farm.ownerId === user.id;
     if (isOwner && memberCount > 1) {
         return (
-            <AppText variant='label' color='muted' style={styles.footer}>
+            <AppText variant='label' color='muted' style={styles.hint}>
                 You own this farm. To leave it, first tap a member and hand the farm over.
             </AppText>
         );
     }
     const { runAction, isRunning } = isOwner ? deletion : leaving;
     return (
-        <Button
-            label={isOwner ? 'Leave and delete farm' : 'Leave farm'}
+        <MenuRow
             icon='exit-outline'
-            variant='dangerSoft'
-            onPress={runAction}
+            tone='danger'
+            title={isOwner ? 'Leave and delete farm' : 'Leave farm'}
+            hasSeparator={false}
             isBusy={isRunning}
-            style={styles.footer}
+            onPress={runAction}
         />
     );
 }
 
 const styles = StyleSheet.create({
-    footer: { margin: SPACING.l },
+    hint: { margin: SPACING.l },
 });
