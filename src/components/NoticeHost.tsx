@@ -4,6 +4,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { useAccessEndListener } from '@hooks/useAccessEndListener';
 import { useColors } from '@hooks/useColors';
 import { useServices } from '@hooks/useServices';
 import type { Notice } from '@services/core/notices';
@@ -34,6 +35,7 @@ export default function NoticeHost(): ReactElement {
     const insets = useSafeAreaInsets();
 
     useEffect(() => notices.addListener(showToast), [notices]);
+    useAccessEndListener(Toast.hide);
 
     return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.s} />;
 }

@@ -1,6 +1,7 @@
 import { createContext, type ReactElement, type ReactNode, useCallback, useState } from 'react';
 
 import ConfirmationDialog, { type Confirmation } from '@components/ConfirmationDialog';
+import { useAccessEndListener } from '@hooks/useAccessEndListener';
 
 export type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;
 
@@ -23,6 +24,8 @@ export default function ConfirmationProvider({ children }: { children: ReactNode
         setPending(null);
         pending?.resolve(isConfirmed);
     }
+
+    useAccessEndListener(() => handleAnswer(false));
 
     return (
         <ConfirmationContext value={requestConfirmation}>

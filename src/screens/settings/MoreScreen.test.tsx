@@ -11,7 +11,7 @@ const MEMBER: Me = {
 };
 
 async function pressButton(name: string | RegExp) {
-    await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+    await act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 }
 
 async function openMore(options?: Parameters<typeof renderApp>[0]) {
@@ -50,6 +50,15 @@ test('signing out warns about unsent changes', async () => {
     await pressButton(/Sign out/);
 
     expect(screen.getByText(/^1 unsent change will be lost/)).toBeOnTheScreen();
+});
+
+test('an open dialog closes when the session ends', async () => {
+    const { session } = await openMore();
+    await pressButton(/Sign out/);
+
+    await act(() => session.expireSession());
+
+    expect(screen.queryByText('Sign out?')).toBeNull();
 });
 
 test('Profile saves the name and the colour', async () => {

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { type PendingResponse, readResponse } from '@api/httpClient';
+import { type PendingResponse, readDeletionResponse } from '@api/httpClient';
 
 import type { CoreServices } from '../core/coreServices';
 
@@ -31,7 +31,7 @@ export function createFarmDeparture({ api, cache, lifecycle, outbox, profile }: 
     async function endMembership(pendingResponse: PendingResponse<unknown>): Promise<void> {
         isVoluntary = true;
         try {
-            await readResponse(pendingResponse);
+            await readDeletionResponse(pendingResponse);
             await profile.refreshProfile();
         } finally {
             isVoluntary = false;

@@ -1,5 +1,4 @@
-import { hasErrorCode } from '@api/errors';
-import { readResponse } from '@api/httpClient';
+import { readDeletionResponse, readResponse } from '@api/httpClient';
 import type { Passkey } from '@api/schema';
 import type { PasskeyFailure } from '@platform/passkeys';
 
@@ -54,11 +53,7 @@ export function createPasskeyService(core: CoreServices): PasskeyService {
             notices.showNotice({ kind: 'success', title: 'Passkey added' });
         },
         async removePasskey(id) {
-            try {
-                await readResponse(api.DELETE('/me/passkeys/{id}', { params: { path: { id } } }));
-            } catch (error) {
-                if (!hasErrorCode(error, 'not_found')) throw error;
-            }
+            await readDeletionResponse(api.DELETE('/me/passkeys/{id}', { params: { path: { id } } }));
             collection.removeRecord(id);
         },
     };
