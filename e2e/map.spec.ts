@@ -38,6 +38,28 @@ test('Chat on the member sheet opens the conversation with that member', async (
     await expect(page.getByRole('heading', { name: 'Tom Keller', exact: true })).toBeVisible();
 });
 
+test('Assign task on the member sheet opens the editor with that assignee', async ({ openPhone }) => {
+    const page = await openPhone((await createTeam()).anna);
+    await getTeamCardMember(page, 'Tom Keller').click();
+
+    await getButton(page, 'Assign task').click();
+
+    await expect(page.getByRole('heading', { name: 'New task' })).toBeVisible();
+    await expect(getButton(page, /Tom Keller/)).toBeVisible();
+});
+
+test('a tap on a cluster separates its placemarks', async ({ openPhone }) => {
+    const { anna, farm } = await createTeam();
+    await createPlacemark(anna, farm.id, { name: 'Gate', ...FIELD });
+    await createPlacemark(anna, farm.id, { name: 'Drain', ...FIELD, lat: FIELD.lat + 0.0001 });
+    const page = await openPhone(anna);
+
+    await getButton(page, '2 placemarks, zoom in').click();
+
+    await expect(getButton(page, /^Gate/)).toBeInViewport();
+    await expect(getButton(page, /^Drain/)).toBeInViewport();
+});
+
 test('Follow keeps a member in view and draws the trail until it is stopped', async ({ openPhone }) => {
     const { anna, tom } = await createTeamWithTomInField();
     const page = await openPhone(anna);

@@ -6,7 +6,7 @@ import { shareFix } from '@test/support/fixes';
 
 import { captureScreen } from '../support/captureScreen';
 import { createDemoFarm, getButton, getText, setDeviceState, test } from '../support/fixtures';
-import { getMarkerPosition, getMemberMarker, getTeamCardMember } from '../support/map';
+import { getMap, getMarkerPosition, getMemberMarker, getTeamCardMember } from '../support/map';
 import { enableSharing } from '../support/sharing';
 
 const MEMBERS_URL = '**/farms/*/members';
@@ -59,6 +59,28 @@ test('follow', async ({ openPhone }) => {
         await expect.poll(() => getMarkerPosition(getMemberMarker(page, 'Jonas Weber'))).toEqual(position);
     }
     await captureScreen(page, 'map-follow');
+
+    await getMap(page).dragTo(getMap(page), {
+        sourcePosition: { x: 200, y: 600 },
+        targetPosition: { x: 120, y: 560 },
+        steps: 4,
+    });
+    await expect(getText(page, 'Tap to re-centre')).toBeVisible();
+    await captureScreen(page, 'map-follow-paused');
+});
+
+test('follow while driving', async ({ openPhone }) => {
+    const page = await openPhone((await createDemoFarm()).anna);
+    await enableSharing(page);
+    await getButton(page, 'Start driving').click();
+    await page.getByRole('radio', { name: 'Tractor 2' }).click();
+    await getButton(page, 'Start').click();
+    await expect(getButton(page, 'Stop')).toBeVisible();
+    await getButton(page, 'Show the whole team').click();
+    await getMemberMarker(page, 'Tom Keller').click();
+    await getButton(page, 'Follow').click();
+    await expect(getButton(page, 'Close')).toBeHidden();
+    await captureScreen(page, 'map-follow-driving');
 });
 
 test('location denied', async ({ openPhone }) => {
@@ -74,6 +96,7 @@ test('location denied', async ({ openPhone }) => {
     await captureScreen(page, 'map-denied-member');
 
     await getButton(page, 'Follow').click();
+    await expect(getButton(page, 'Close')).toBeHidden();
     await captureScreen(page, 'map-denied-follow');
 });
 

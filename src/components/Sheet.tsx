@@ -38,13 +38,12 @@ function OpenSheet({
     const navigation = use(NavigationContext);
     const modalRef = useRef<BottomSheetModal>(null);
     const [contentHeight, setContentHeight] = useState<number>();
-    const paddingBottom = insets.bottom + SPACING.m;
     const maxHeight = windowHeight * maxHeightRatio;
     const reportHeight = useEffectEvent((height: number) => onHeightChange?.(height));
 
     useEffect(() => {
-        if (contentHeight) reportHeight(Math.min(SHEET_HANDLE_HEIGHT + contentHeight + paddingBottom, maxHeight));
-    }, [contentHeight, paddingBottom, maxHeight]);
+        if (contentHeight) reportHeight(Math.min(SHEET_HANDLE_HEIGHT + contentHeight, maxHeight));
+    }, [contentHeight, maxHeight]);
 
     useEffect(() => {
         const modal = modalRef.current;
@@ -80,13 +79,14 @@ function OpenSheet({
             handleComponent={SheetHandle}
             onDismiss={handleDismiss}
         >
-            <BottomSheetScrollView keyboardShouldPersistTaps='handled' contentContainerStyle={{ paddingBottom }}>
+            <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
                 <View
                     onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
                     onAccessibilityEscape={onClose}
                 >
                     {/* The content is rendered in a portal, outside its screen. */}
                     <NavigationContext value={navigation}>{children}</NavigationContext>
+                    <View style={{ height: insets.bottom + SPACING.m }} />
                 </View>
             </BottomSheetScrollView>
         </BottomSheetModal>

@@ -55,8 +55,14 @@ export default function MapView({ ref, ...props }: MapViewProps): ReactElement {
     const [initialCamera] = useState(
         () => getFittingCamera(initialCoordinates, Dimensions.get('window')) ?? WORLD_CAMERA,
     );
-    const viewport = { width: size.width, height: size.height - padding.top - padding.bottom };
-    const camera = useMapCamera({ surfaceRef, isReady, viewport, initialCoordinates, fitMargins: props.fitMargins });
+    const camera = useMapCamera({
+        surfaceRef,
+        isReady,
+        size,
+        padding,
+        initialCoordinates,
+        fitMargins: props.fitMargins,
+    });
 
     useImperativeHandle(ref, () => camera, [camera]);
 

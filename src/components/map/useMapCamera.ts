@@ -1,6 +1,6 @@
 import { type RefObject, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 
-import type { MapSurfaceHandle } from '@platform/map';
+import type { MapPadding, MapSurfaceHandle } from '@platform/map';
 import type { Coordinates } from '@util/geo';
 import { type FitOptions, getFittingCamera, type Margins, type Size } from '@util/mapCamera';
 
@@ -10,7 +10,7 @@ export interface MapCameraHandle {
     fitCoordinates(coordinates: Coordinates[], options?: FitOptions): void;
     /** Moves the center and keeps the zoom. */
     centerOnPosition(position: Coordinates): void;
-    /** Stops keeping the last target in view when the size or the padding of the map changes. */
+    /** Stops keeping the last target in view when the size or the bottom padding of the map changes. */
     releaseTarget(): void;
 }
 
@@ -19,37 +19,48 @@ type CameraTarget = { coordinates: Coordinates[]; options?: FitOptions } | { cen
 interface MapCameraOptions {
     surfaceRef: RefObject<MapSurfaceHandle | null>;
     isReady: boolean;
-    /** The uncovered area of the map. Its width is 0 before the first layout. */
-    viewport: Size;
+    /** Its width is 0 before the first layout. */
+    size: Size;
+    padding: MapPadding;
     initialCoordinates: Coordinates[];
     fitMargins?: Margins;
 }
 
+const LAYOUT_SETTLING_DURATION_MS = 1000;
+
 /**
- * Moves the camera to the latest target, and does so again when the viewport changes: a sheet reports its height only
- * after it has opened, and on Android a change of padding cancels a running camera animation.
+ * Moves the camera to the latest target, and does so again when the layout changes: a sheet reports its height only
+ * after it is mounted, and on Android a change of padding cancels a running camera animation.
  */
 export function useMapCamera(options: MapCameraOptions): MapCameraHandle {
-    const { surfaceRef, isReady, viewport, initialCoordinates, fitMargins } = options;
+    const { surfaceRef, isReady, size, padding, initialCoordinates, fitMargins } = options;
     const [target, setTarget] = useState<CameraTarget | null>({ coordinates: initialCoordinates });
     const hasMovedRef = useRef(false);
+    const settlingDeadlineMsRef = useRef(0);
 
-    const moveCamera = useEffectEvent((nextTarget: CameraTarget) => {
+    const scheduleMove = useEffectEvent(() => {
+        if (!target || !isReady || size.width === 0) return undefined;
+        const viewport = { width: size.width, height: size.height - padding.top - padding.bottom };
         const camera =
-            'center' in nextTarget
-                ? nextTarget
-                : getFittingCamera(nextTarget.coordinates, viewport, { margins: fitMargins, ...nextTarget.options });
-        if (!camera) return;
-        surfaceRef.current?.moveCamera(camera, hasMovedRef.current);
-        hasMovedRef.current = true;
+            'center' in target
+                ? target
+                : getFittingCamera(target.coordinates, viewport, { margins: fitMargins, ...target.options });
+        if (!camera) return undefined;
+        // The padding of this render reaches the native map in the next frame.
+        const frameId = requestAnimationFrame(() => {
+            surfaceRef.current?.moveCamera(camera, hasMovedRef.current);
+            hasMovedRef.current = true;
+        });
+        return () => cancelAnimationFrame(frameId);
     });
 
     useEffect(() => {
-        if (!target || !isReady || viewport.width === 0) return;
-        // The padding of this render reaches the native map in the next frame.
-        const frameId = requestAnimationFrame(() => moveCamera(target));
-        return () => cancelAnimationFrame(frameId);
-    }, [target, isReady, viewport.width, viewport.height]);
+        settlingDeadlineMsRef.current = Date.now() + LAYOUT_SETTLING_DURATION_MS;
+        return scheduleMove();
+    }, [target, isReady, size.width, size.height, padding.bottom]);
+
+    // A later change of the top padding is a banner that comes and goes with the signal, and must not move the camera.
+    useEffect(() => (Date.now() < settlingDeadlineMsRef.current ? scheduleMove() : undefined), [padding.top]);
 
     return useMemo(
         () => ({

@@ -14,11 +14,11 @@ import { useLocatedUserIds } from '@hooks/useTeam';
  * in any order, so the fit is repeated once for each of them.
  */
 function useInitialFit(): void {
-    const { map, team, location } = useServices();
+    const { map, team, location, placemarks: placemarkService } = useServices();
     const placemarks = usePlacemarks();
     const hasFixes = useLocatedUserIds().length > 0;
     const areFixesLoaded = useStore(team.fixes.store, (state) => state.isLoaded);
-    const arePlacemarksLoaded = useStore(useServices().placemarks.collection.store, (state) => state.isLoaded);
+    const arePlacemarksLoaded = useStore(placemarkService.collection.store, (state) => state.isLoaded);
     const hasOwnPosition = useStore(location.positionStore, (state) => state.position !== null);
     const sourceCount = [areFixesLoaded, arePlacemarksLoaded, hasOwnPosition].filter(Boolean).length;
     const fittedSourceCountRef = useRef(0);

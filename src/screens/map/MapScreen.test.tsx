@@ -98,6 +98,29 @@ describe('camera', () => {
 
         expect(platform.map.cameraMoves).toHaveLength(1);
     });
+
+    test('a later banner does not move it', async () => {
+        const { platform, connectionStore } = await renderMapWithTom();
+        await layOutMap();
+        await advanceTime(2000);
+
+        act(() => connectionStore.setState({ isOffline: true }));
+        fireEvent(screen.getByText('No connection'), 'layout', { nativeEvent: { layout: { height: 160 } } });
+        await advanceTime(100);
+
+        expect(screen.getByTestId('map').props.padding.top).toBe(160);
+        expect(platform.map.cameraMoves).toHaveLength(1);
+    });
+
+    test.each(['Show the whole team', /^Tom Keller,/])('after a gesture, %s moves it back', async (buttonName) => {
+        const { platform } = await renderMapWithTom();
+        await layOutMap();
+        fireEvent(screen.getByTestId('map'), 'gesture');
+
+        await pressControl(buttonName);
+
+        expect(platform.map.cameraMoves).toEqual([CAMERA_ON_FIELD, CAMERA_ON_FIELD]);
+    });
 });
 
 describe('member sheet', () => {
@@ -127,6 +150,15 @@ describe('member sheet', () => {
         await pressControl(/^You on the map/);
 
         expect(screen.getByText('Only you see this position')).toBeOnTheScreen();
+    });
+
+    test('it closes on a tap on the map', async () => {
+        const { map } = await renderMapWithTom();
+        await pressControl(/^Tom Keller,/);
+
+        fireEvent.press(screen.getByTestId('map'));
+
+        expect(map.store.getState().selection).toBeNull();
     });
 
     test('it closes when the member leaves the farm', async () => {

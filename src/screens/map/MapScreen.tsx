@@ -42,7 +42,8 @@ export default function MapScreen(): ReactElement {
                     <View style={{ height: insets.top }} />
                     <SharingCard />
                 </View>
-                <LocationBanner />
+                {/* On a short screen, a banner and a sheet together would cover the whole map. */}
+                {!(isSheetOpen && isCardCompact) && <LocationBanner />}
             </View>
             <View style={styles.controls}>
                 {platform.map.isAvailable && controlsLayout !== 'hidden' && (
@@ -63,6 +64,6 @@ const styles = StyleSheet.create({
     top: { gap: SPACING.s, paddingHorizontal: SPACING.m, pointerEvents: 'box-none' },
     sharingCard: { gap: SPACING.s, pointerEvents: 'box-none' },
     controls: { flex: 1, paddingTop: SPACING.s, pointerEvents: 'box-none' },
-    bottom: { paddingHorizontal: SPACING.m, paddingBottom: SPACING.m, pointerEvents: 'box-none' },
+    bottom: { gap: SPACING.s, paddingHorizontal: SPACING.m, paddingBottom: SPACING.m, pointerEvents: 'box-none' },
     hidden: { display: 'none' },
 });

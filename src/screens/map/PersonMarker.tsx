@@ -26,7 +26,6 @@ interface PersonMarkerProps {
 }
 
 const RING_WIDTH = 3;
-const BADGE_SIZE = 24;
 const BADGE_OVERHANG = 8;
 const CAPTION_GAP = 2;
 
@@ -75,7 +74,7 @@ export default function PersonMarker({ person, position, ageMs, caption, isOwn }
             <View style={[styles.frame, { width: frameSize, height: frameSize }, (isOwn || isSelected) && styles.halo]}>
                 <View style={styles.ring}>
                     <Avatar person={person} size={avatarSize} appearance={isStale ? 'stale' : 'normal'} />
-                    {machine && <MachineBadge machine={machine} size={BADGE_SIZE} style={styles.badge} />}
+                    {machine && <MachineBadge machine={machine} style={styles.badge} />}
                 </View>
             </View>
             <View style={styles.caption}>
@@ -89,6 +88,6 @@ const styles = StyleSheet.create({
     frame: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
     halo: { borderWidth: 1, borderColor: `${FIXED_COLORS.white}B3`, backgroundColor: `${FIXED_COLORS.white}3D` },
     ring: { padding: RING_WIDTH, borderRadius: RADII.pill, backgroundColor: FIXED_COLORS.white },
-    badge: { position: 'absolute', top: -BADGE_OVERHANG / 2, right: -BADGE_OVERHANG, borderColor: FIXED_COLORS.white },
+    badge: { position: 'absolute', top: -BADGE_OVERHANG / 2, right: -BADGE_OVERHANG },
     caption: { position: 'absolute', right: 0, bottom: 0, left: 0 },
 });

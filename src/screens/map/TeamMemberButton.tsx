@@ -6,6 +6,7 @@ import AppText from '@components/AppText';
 import Avatar from '@components/Avatar';
 import MachineBadge from '@components/MachineBadge';
 import Touchable from '@components/Touchable';
+import { useColors } from '@hooks/useColors';
 import { useServices } from '@hooks/useServices';
 import { useMemberFix } from '@hooks/useTeam';
 import { useDrivenMachine } from '@hooks/useTracks';
@@ -22,6 +23,7 @@ export const TEAM_AVATAR_SIZE = 48;
 function TeamMemberButton({ member, width }: { member: Member; width: number }): ReactElement {
     const { userId, displayName, sharingOn } = member;
     const { map } = useServices();
+    const colors = useColors();
     const fix = useMemberFix(userId);
     const ageMs = useFixAgeMs(fix);
     const machine = useDrivenMachine(userId);
@@ -46,7 +48,7 @@ function TeamMemberButton({ member, width }: { member: Member; width: number }):
         >
             <View style={styles.avatar}>
                 <Avatar person={member} size={TEAM_AVATAR_SIZE} appearance={appearance} />
-                {machine && <MachineBadge machine={machine} size={24} style={styles.badge} />}
+                {machine && <MachineBadge machine={machine} style={[styles.badge, { borderColor: colors.surface }]} />}
             </View>
             <AppText variant='label' weight='semibold' numberOfLines={1}>
                 {getFirstName(displayName)}
