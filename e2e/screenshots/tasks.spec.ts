@@ -29,6 +29,7 @@ test('task list and detail', async ({ openPhone }) => {
     await getButton(page, 'More actions').click();
     await captureScreen(page, 'task-menu');
     await getButton(page, /^Cancel task/).click();
+    await expect(page.getByText('Hand it to someone else')).toHaveCount(0);
     await captureScreen(page, 'task-cancel');
     await getButton(page, 'Keep task').click();
 
@@ -43,6 +44,8 @@ test('task list and detail', async ({ openPhone }) => {
     await getButton(page, 'Reopen').click();
     await getButton(page, 'Back').click();
     await captureScreen(page, 'tasks-offline');
+    await openTask(page, 'Harvest Long Acre');
+    await captureScreen(page, 'task-detail-not-cached');
 });
 
 test('task editor', async ({ openPhone }) => {
@@ -116,7 +119,7 @@ test('long texts, a refused change and an unavailable task', async ({ openPhone 
         times: 1,
     });
     await sendComment(page, 'On my way');
-    await getButton(page, 'Retry').scrollIntoViewIfNeeded();
+    await expect(getButton(page, 'Retry')).toBeVisible();
     await captureScreen(page, 'task-detail-refused');
 
     await editTask(anna, id, { assigneeId: anna.user.id });

@@ -39,7 +39,7 @@ export default function RefusedChangeBanner({ taskId }: { taskId: string }): Rea
 }
 
 const styles = StyleSheet.create({
-    container: { gap: SPACING.s, marginBottom: SPACING.l },
+    container: { gap: SPACING.s },
     buttons: { flexDirection: 'row', gap: SPACING.s },
     button: { flex: 1 },
 });

@@ -1,27 +1,28 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { millisecondsInMinute } from 'date-fns/constants';
-import { isSameDay } from 'date-fns/isSameDay';
 
 import ActionBar from '@components/ActionBar';
 import PhotoViewer from '@components/PhotoViewer';
 import { useNowMs } from '@hooks/useNowMs';
 import type { LocalTask } from '@services/tasks/pendingChanges';
 import { SPACING } from '@util/theme';
-import { formatDay } from '@util/time';
 
 import ActivityHeader from './ActivityHeader';
 import CommentComposer from './CommentComposer';
+import RefusedChangeBanner from './RefusedChangeBanner';
 import StatusButtons from './StatusButtons';
 import TaskSummary from './TaskSummary';
 import TimelineRow from './TimelineRow';
+import { buildTimelineRows } from './timelineRows';
 import { useTimelineEntries } from './useTimelineEntries';
 
 export default function TaskContent({ task }: { task: LocalTask }): ReactElement {
     const nowMs = useNowMs(millisecondsInMinute);
     const entries = useTimelineEntries(task);
-    const photoIds = entries.filter(({ kind }) => kind === 'photo').map(({ value }) => value);
+    const rows = useMemo(() => buildTimelineRows(entries, nowMs), [entries, nowMs]);
+    const photoIds = rows.flatMap((row) => row.photoIds);
     const [viewedPhotoId, setViewedPhotoId] = useState<string | null>(null);
     const listRef = useRef<FlatList>(null);
     // True from the user's own comment or photo until they scroll.
@@ -35,7 +36,7 @@ export default function TaskContent({ task }: { task: LocalTask }): ReactElement
         <>
             <FlatList
                 ref={listRef}
-                data={entries}
+                data={rows}
                 keyboardShouldPersistTaps='handled'
                 keyboardDismissMode='on-drag'
                 contentContainerStyle={styles.content}
@@ -47,18 +48,18 @@ export default function TaskContent({ task }: { task: LocalTask }): ReactElement
                         <ActivityHeader task={task} />
                     </>
                 }
+                keyExtractor={({ entry }) => entry.id}
                 renderItem={({ item, index }) => (
-                    <TimelineRow
-                        entry={item}
-                        dayText={isSameDay(item.at, entries[index - 1]?.at ?? nowMs) ? null : formatDay(item.at, nowMs)}
-                        isLast={index === entries.length - 1}
-                        onOpenPhoto={setViewedPhotoId}
-                    />
+                    <TimelineRow {...item} isLast={index === rows.length - 1} onOpenPhoto={setViewedPhotoId} />
                 )}
             />
             <ActionBar>
                 <CommentComposer task={task} onAddEntry={() => (followsEndRef.current = true)} />
-                <StatusButtons task={task} />
+                {task.deliveryState === 'failed' ? (
+                    <RefusedChangeBanner taskId={task.id} />
+                ) : (
+                    <StatusButtons task={task} />
+                )}
             </ActionBar>
             {viewedPhotoId && (
                 <PhotoViewer

@@ -7,14 +7,12 @@ import { useMe } from '@hooks/useMe';
 import { SPACING } from '@util/theme';
 
 import TaskStatusPill from '../TaskStatusPill';
-import RefusedChangeBanner from './RefusedChangeBanner';
 import TaskProperties from './TaskProperties';
 
 export default function TaskSummary({ task, nowMs }: { task: Task; nowMs: number }): ReactElement {
     const { farm } = useMe();
     return (
         <View>
-            <RefusedChangeBanner taskId={task.id} />
             {task.farmId !== farm?.id && (
                 <AppText variant='label' weight='semibold' color='primary'>
                     {task.farmName}

@@ -7,22 +7,18 @@ import AppText from '@components/AppText';
 import Avatar from '@components/Avatar';
 import DeliveryMark from '@components/DeliveryMark';
 import IconTile from '@components/IconTile';
-import PhotoImage from '@components/PhotoImage';
-import Touchable from '@components/Touchable';
 import { useColors } from '@hooks/useColors';
 import { useMe } from '@hooks/useMe';
-import type { TimelineEntry } from '@services/tasks/timelineEntries';
-import { RADII, SPACING } from '@util/theme';
+import { SPACING } from '@util/theme';
 import { formatTime } from '@util/time';
 
 import { formatShortName } from '../personNames';
 import TaskStatusPill from '../TaskStatusPill';
 import { describeHistoryEntry } from './entryDescriptions';
+import TimelinePhotos from './TimelinePhotos';
+import type { TimelineRowContent } from './timelineRows';
 
-interface TimelineRowProps {
-    entry: TimelineEntry;
-    /** Set for the first entry of a day. */
-    dayText: string | null;
+interface TimelineRowProps extends TimelineRowContent {
     isLast: boolean;
     onOpenPhoto(photoId: string): void;
 }
@@ -30,7 +26,8 @@ interface TimelineRowProps {
 const AVATAR_SIZE = 32;
 const HISTORY_ICON_SIZE = 24;
 
-export default memo(function TimelineRow({ entry, dayText, isLast, onOpenPhoto }: TimelineRowProps): ReactElement {
+export default memo(function TimelineRow(props: TimelineRowProps): ReactElement {
+    const { entry, photoIds, dayText, isLast, onOpenPhoto } = props;
     const colors = useColors();
     const { user } = useMe();
     const history = describeHistoryEntry(entry, user.id);
@@ -72,15 +69,7 @@ export default memo(function TimelineRow({ entry, dayText, isLast, onOpenPhoto }
                         </View>
                     </View>
                     {entry.kind === 'comment' && <AppText selectable>{entry.value}</AppText>}
-                    {entry.kind === 'photo' && (
-                        <Touchable
-                            aria-label='Open photo'
-                            onPress={() => onOpenPhoto(entry.value)}
-                            style={styles.photo}
-                        >
-                            <PhotoImage photoId={entry.value} style={StyleSheet.absoluteFill} />
-                        </Touchable>
-                    )}
+                    {photoIds.length > 0 && <TimelinePhotos photoIds={photoIds} onOpenPhoto={onOpenPhoto} />}
                 </View>
             </View>
         </>
@@ -97,5 +86,4 @@ const styles = StyleSheet.create({
     sentence: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.s },
     sentenceText: { flexShrink: 1, paddingVertical: 2 },
     time: { minHeight: HISTORY_ICON_SIZE, justifyContent: 'center' },
-    photo: { width: 168, height: 120, marginTop: SPACING.xs, borderRadius: RADII.tile, overflow: 'hidden' },
 });

@@ -48,7 +48,9 @@ export default function TaskList({ filter }: { filter: TaskFilter }): ReactEleme
             sections={sections.map(({ title, tasks: data }) => ({ key: title, data }))}
             stickySectionHeadersEnabled={false}
             windowSize={7}
-            renderItem={({ item }) => <TaskRow task={item} nowMs={nowMs} />}
+            renderItem={({ item, index, section }) => (
+                <TaskRow task={item} nowMs={nowMs} hasSeparator={index < section.data.length - 1} />
+            )}
             renderSectionHeader={({ section }) => (
                 <SectionHeader
                     title={section.key}

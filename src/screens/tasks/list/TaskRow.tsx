@@ -1,5 +1,5 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useNavigation } from '@react-navigation/native';
 import { isSameDay } from 'date-fns/isSameDay';
@@ -23,23 +23,34 @@ import TaskStatusPill from '../TaskStatusPill';
 interface TaskRowProps {
     task: LocalTask;
     nowMs: number;
+    hasSeparator: boolean;
 }
 
-export default memo(function TaskRow({ task, nowMs }: TaskRowProps): ReactElement {
+/** Above this text size the status moves below the title, which would otherwise have no room. */
+const MAX_INLINE_STATUS_FONT_SCALE = 1.3;
+
+export default memo(function TaskRow({ task, nowMs, hasSeparator }: TaskRowProps): ReactElement {
     const navigation = useNavigation();
+    const isStatusInline = useWindowDimensions().fontScale <= MAX_INLINE_STATUS_FONT_SCALE;
+    const status = <TaskStatusPill status={task.status} />;
     return (
         <ListRow
             title={task.title}
             titleColor={task.status === 'cancelled' ? 'muted' : 'text'}
-            subtitle={<TaskSubtitle task={task} nowMs={nowMs} />}
+            subtitle={
+                <TaskSubtitle task={task} nowMs={nowMs}>
+                    {!isStatusInline && status}
+                </TaskSubtitle>
+            }
             leading={<Avatar person={task.assignee} />}
-            trailing={<TaskStatusPill status={task.status} />}
+            trailing={isStatusInline && status}
+            hasSeparator={hasSeparator}
             onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
         />
     );
 });
 
-function TaskSubtitle({ task, nowMs }: TaskRowProps): ReactElement {
+function TaskSubtitle({ task, nowMs, children }: PropsWithChildren<Omit<TaskRowProps, 'hasSeparator'>>): ReactElement {
     const colors = useColors();
     const { user, farm } = useMe();
     const timeText = formatRowTime(task, nowMs);
@@ -63,6 +74,7 @@ function TaskSubtitle({ task, nowMs }: TaskRowProps): ReactElement {
                 </View>
             )}
             <DeliveryMark state={task.deliveryState} />
+            {children}
         </View>
     );
 }
