@@ -3,12 +3,11 @@ import { expect } from '@playwright/test';
 import { createTeam } from '@test/support/accounts';
 
 import { getButton, test } from './support/fixtures';
-
-const DESKTOP = { viewport: { width: 1280, height: 800 } };
+import { openPreviewShell } from './support/previewShell';
 
 test("the preview's panel controls the framed app, also after a restart", async ({ openPhone }) => {
-    const page = await openPhone((await createTeam()).anna, DESKTOP);
-    const app = page.frameLocator('iframe');
+    const page = await openPhone((await createTeam()).anna);
+    const app = await openPreviewShell(page);
     await Promise.all([page.waitForEvent('framenavigated'), getButton(page, 'Restart app').click()]);
     await expect(app.getByRole('tab', { name: 'Map' })).toBeVisible();
 

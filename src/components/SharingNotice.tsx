@@ -2,18 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useColors } from '@hooks/useColors';
+import { useIsRecording } from '@hooks/useRecording';
 import { useSharingStatus } from '@hooks/useSharingStatus';
 import { SPACING, TONES } from '@util/theme';
 
 import AppText from './AppText';
 import Icon from './Icon';
 import { LOCATION_PROBLEM_TEXTS } from './locationProblemTexts';
+import RecordingSummary from './RecordingSummary';
 import Touchable from './Touchable';
 
 /** The strip below a screen while sharing is on. */
 export default function SharingNotice({ onPress }: { onPress(): void }): ReactElement | null {
     const colors = useColors();
     const { isSharingOn, isInterrupted, problem } = useSharingStatus();
+    const isRecording = useIsRecording();
     if (!isSharingOn) return null;
 
     // Each screen reports a missing connection itself.
@@ -27,9 +30,13 @@ export default function SharingNotice({ onPress }: { onPress(): void }): ReactEl
         >
             <Icon source={warning?.icon ?? 'navigate'} color={colors[foreground]} size={18} />
             <AppText variant='label' weight='semibold' color={foreground} numberOfLines={2} style={styles.text}>
-                {warning ? `Sharing paused · ${warning.title}` : 'Sharing your location'}
+                {warning ? `Sharing is on · ${warning.title}` : 'Sharing your location'}
             </AppText>
-            <Icon source='chevron-forward' color={colors[foreground]} size={18} />
+            {isRecording ? (
+                <RecordingSummary color={foreground} />
+            ) : (
+                <Icon source='chevron-forward' color={colors[foreground]} size={18} />
+            )}
         </Touchable>
     );
 }

@@ -1,17 +1,11 @@
 import './phoneFrame.css';
 
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
-
-interface PhoneFrameProps {
-    onLoad(appWindow: Window): void;
-    /** Drawn over the app. */
-    children: ReactNode;
-}
 
 const HEIGHT_WITH_MARGINS = 900;
 
-export default function PhoneFrame({ onLoad, children }: PhoneFrameProps): ReactElement {
+export default function PhoneFrame({ onLoad }: { onLoad(appWindow: Window): void }): ReactElement {
     const scale = Math.min(1, useWindowDimensions().height / HEIGHT_WITH_MARGINS);
 
     function handleLoad({ contentWindow }: HTMLIFrameElement): void {
@@ -22,16 +16,13 @@ export default function PhoneFrame({ onLoad, children }: PhoneFrameProps): React
 
     return (
         <div className='phone' style={{ scale }}>
-            <div className='phone-screen'>
-                <iframe
-                    title='Headland'
-                    src={window.location.href}
-                    width={390}
-                    height={844}
-                    onLoad={(event) => handleLoad(event.currentTarget)}
-                />
-                {children}
-            </div>
+            <iframe
+                title='Headland'
+                src={window.location.href}
+                width={390}
+                height={844}
+                onLoad={(event) => handleLoad(event.currentTarget)}
+            />
         </div>
     );
 }

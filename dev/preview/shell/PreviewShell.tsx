@@ -24,7 +24,8 @@ export default function PreviewShell(): ReactElement {
     return (
         <RunningPhoneContext value={phone}>
             <main className='shell'>
-                <PhoneFrame onLoad={handleLoad}>{phone && <SystemOverlay />}</PhoneFrame>
+                <PhoneFrame onLoad={handleLoad} />
+                {phone && <SystemOverlay />}
                 <aside className='panel'>{phone && <DevicePanel />}</aside>
             </main>
         </RunningPhoneContext>

@@ -27,8 +27,8 @@ export default function SystemOverlay(): ReactElement {
         </button>
     );
 
-    return (
-        <div aria-hidden className='system-overlay' data-locked={!isInForeground}>
+    const systemBars = (
+        <div aria-hidden className='system-bars' data-locked={!isInForeground}>
             <div className='status-bar'>
                 <span>
                     {formatTime(nowMs)}
@@ -42,8 +42,15 @@ export default function SystemOverlay(): ReactElement {
                 </span>
             </div>
             <div className='home-indicator' />
-            {/* Inside the frame, so that notifications appear above it. */}
-            {!isInForeground && createPortal(lockScreen, appWindow.document.body)}
         </div>
+    );
+
+    // Inside the frame, notifications can appear above the lock screen and the status bar can follow the map's layer.
+    return createPortal(
+        <>
+            {!isInForeground && lockScreen}
+            {systemBars}
+        </>,
+        appWindow.document.body,
     );
 }

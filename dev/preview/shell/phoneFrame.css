@@ -8,15 +8,11 @@
         0 24px 60px rgb(0 0 0 / 28%);
 }
 
-.phone-screen {
-    position: relative;
-    overflow: hidden;
-    border-radius: 50px;
-    background: #125a35;
-}
-.phone-screen iframe {
+.phone iframe {
     display: block;
     border: 0;
+    border-radius: 50px;
+    background: #125a35;
 }
 
 /* A frame has no env(safe-area-inset-*), so the element that measures the insets is given those of the phone. */
@@ -27,12 +23,16 @@
     top: 58px;
 }
 
-.system-overlay {
-    position: absolute;
+.system-bars {
+    position: fixed;
+    z-index: 9999;
+    color-scheme: light dark;
+    color: light-dark(#141a16, #fff);
     inset: 0;
     pointer-events: none;
 }
-.system-overlay[data-locked='true'] {
+.system-bars[data-locked='true'],
+.framed-app:has([role='tab']:first-child[aria-selected='true']):has([aria-label='Map, satellite layer']) .status-bar {
     color: #fff;
 }
 
