@@ -3,6 +3,11 @@ import { type Coordinates, getDistanceM } from '@util/geo';
 
 const METRES_PER_DEGREE_OF_LATITUDE = getDistanceM({ lat: 0, lng: 0 }, { lat: 1, lng: 0 });
 
+/** Converts a [lat, lng] pair of the demo data. */
+export function convertToCoordinates([lat = 0, lng = 0]: number[]): Coordinates {
+    return { lat, lng };
+}
+
 export function moveNorth({ lat, lng }: Coordinates, distanceM: number): Coordinates {
     return { lat: lat + distanceM / METRES_PER_DEGREE_OF_LATITUDE, lng };
 }

@@ -2,8 +2,9 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Coordinates } from '@util/geo';
 
-import farm from '../demo/assets/farm.json';
+import demoData from '../demo/assets/farm.json';
 import { DEFAULT_LOCATION_SYSTEM_STATE, type LocationSystemState } from '../simulatedLocation';
+import { convertToCoordinates } from '../simulatedRoute';
 
 /** The conditions of the simulated phone. They survive a reload, which stands for a restart of the app. */
 export interface DeviceState extends LocationSystemState {
@@ -19,11 +20,10 @@ export interface DeviceState extends LocationSystemState {
 }
 
 const STORAGE_KEY = 'preview/device';
-const [lat = 0, lng = 0] = farm.positions['Anna Berg'];
 
 export const deviceStore = createStore<DeviceState>(() => ({
     ...DEFAULT_LOCATION_SYSTEM_STATE,
-    position: { lat, lng },
+    position: convertToCoordinates(demoData.positions['Anna Berg']),
     accuracyM: 4,
     speedMps: 0,
     isAirplaneMode: false,

@@ -11,7 +11,7 @@ import { openPreviewShell } from '../support/previewShell';
 import { enableSharing, getSharingSwitch } from '../support/sharing';
 
 const PROBLEMS = [
-    { name: 'foreground-only', title: 'Shared only while open', device: { isBackgroundLocationAllowed: false } },
+    { name: 'foreground-only', title: 'Keep the app open', device: { isBackgroundLocationAllowed: false } },
     { name: 'approximate', title: 'Precise location is off', device: { isPreciseLocationAllowed: false } },
     { name: 'services-off', title: 'Phone location is off', device: { areLocationServicesEnabled: false } },
     { name: 'expired', title: 'Location access ended', device: { locationPermission: 'undetermined' } },

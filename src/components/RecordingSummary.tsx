@@ -5,7 +5,7 @@ import { useColors } from '@hooks/useColors';
 import { useMachine } from '@hooks/useMachines';
 import { useActiveRecording } from '@hooks/useRecording';
 import { getRecordedSession } from '@services/recording/recording';
-import { type ColorName, SPACING } from '@util/theme';
+import { SPACING } from '@util/theme';
 import { formatTrackDistance } from '@util/trackFormat';
 
 import AppText from './AppText';
@@ -13,16 +13,16 @@ import Icon from './Icon';
 import { MACHINE_KINDS } from './machineKinds';
 
 /** The machine and distance of the user's session, on one line. */
-export default function RecordingSummary({ color }: { color: ColorName }): ReactElement | null {
+export default function RecordingSummary(): ReactElement | null {
     const colors = useColors();
     const recording = useActiveRecording();
     const machine = useMachine(recording?.session.machineId);
     if (!recording || !machine) return null;
 
-    const textProps = { variant: 'label', weight: 'semibold', color } as const;
+    const textProps = { variant: 'label', color: 'primary' } as const;
     return (
         <View style={styles.summary}>
-            <Icon source={MACHINE_KINDS[machine.kind].icon} color={colors[color]} size={18} />
+            <Icon source={MACHINE_KINDS[machine.kind].icon} color={colors.primary} size={16} />
             <AppText {...textProps} numberOfLines={1} style={styles.name}>
                 {machine.name}
             </AppText>
@@ -34,7 +34,7 @@ export default function RecordingSummary({ color }: { color: ColorName }): React
 }
 
 const styles = StyleSheet.create({
-    summary: { maxWidth: '52%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+    summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
     name: { flexShrink: 1 },
     distance: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '@hooks/useColors';
-import { useIsRecording } from '@hooks/useRecording';
 import { useSharingStatus } from '@hooks/useSharingStatus';
 import { SPACING, TONES } from '@util/theme';
 
@@ -16,7 +15,6 @@ import Touchable from './Touchable';
 export default function SharingNotice({ onPress }: { onPress(): void }): ReactElement | null {
     const colors = useColors();
     const { isSharingOn, isInterrupted, problem } = useSharingStatus();
-    const isRecording = useIsRecording();
     if (!isSharingOn) return null;
 
     // Each screen reports a missing connection itself.
@@ -29,19 +27,24 @@ export default function SharingNotice({ onPress }: { onPress(): void }): ReactEl
             style={[styles.notice, { backgroundColor: colors[background] }]}
         >
             <Icon source={warning?.icon ?? 'navigate'} color={colors[foreground]} size={18} />
-            <AppText variant='label' weight='semibold' color={foreground} numberOfLines={2} style={styles.text}>
-                {warning ? `Sharing is on · ${warning.title}` : 'Sharing your location'}
-            </AppText>
-            {isRecording ? (
-                <RecordingSummary color={foreground} />
-            ) : (
-                <Icon source='chevron-forward' color={colors[foreground]} size={18} />
-            )}
+            <View style={styles.texts}>
+                <AppText variant='label' weight='semibold' color={foreground}>
+                    {warning ? 'Your location is not updating' : 'Sharing your location'}
+                </AppText>
+                {warning ? (
+                    <AppText variant='caption' color={foreground}>
+                        {warning.title}
+                    </AppText>
+                ) : (
+                    <RecordingSummary />
+                )}
+            </View>
+            <Icon source='chevron-forward' color={colors[foreground]} size={18} />
         </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
-    notice: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s, paddingHorizontal: SPACING.l },
-    text: { flex: 1 },
+    notice: { flexDirection: 'row', alignItems: 'center', gap: SPACING.m, paddingHorizontal: SPACING.l },
+    texts: { flex: 1, paddingVertical: SPACING.xs },
 });

@@ -7,12 +7,12 @@ export const LOCATION_PROBLEM_TEXTS: Record<LocationProblem, { icon: IconSource;
     servicesDisabled: {
         icon: { material: 'crosshairs-off' },
         title: 'Phone location is off',
-        text: 'Turn on location services to use your position.',
+        text: 'Turn it on to see your position.',
     },
     permissionDenied: {
         icon: { material: 'map-marker-off' },
         title: 'Location access is off',
-        text: 'Allow it to share your position and tracks.',
+        text: 'Allow it to see and share your position.',
     },
     permissionExpired: {
         icon: { material: 'map-marker-off' },
@@ -22,12 +22,12 @@ export const LOCATION_PROBLEM_TEXTS: Record<LocationProblem, { icon: IconSource;
     approximateOnly: {
         icon: { material: 'map-marker-radius' },
         title: 'Precise location is off',
-        text: 'Turn it on to share your position and tracks.',
+        text: 'Turn it on for an exact position.',
     },
     foregroundOnly: {
         icon: { material: 'cellphone-lock' },
-        title: 'Shared only while open',
-        text: 'Allow location all the time to share from your pocket.',
+        title: 'Keep the app open',
+        text: 'Or allow location all the time.',
     },
     weakSignal: {
         icon: { material: 'satellite-variant' },

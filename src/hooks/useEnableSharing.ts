@@ -13,7 +13,7 @@ export function useEnableSharing(): () => Promise<boolean> {
     function explainSharing(farmName: string): Promise<boolean> {
         return requestConfirmation({
             icon: 'navigate',
-            title: 'Let your team see where you are',
+            title: 'Share your location?',
             text:
                 `Only members of ${farmName} see your location, and only until you turn sharing off.\n\n` +
                 'To keep sharing while the app is closed, allow location all the time when your phone asks.',
@@ -28,7 +28,7 @@ export function useEnableSharing(): () => Promise<boolean> {
         notices.showNotice({
             kind: 'info',
             title: 'Notifications are off',
-            text: 'Your phone may not show that you are sharing.',
+            text: 'The sharing notice may be hidden.',
             action: { label: 'Settings', onPress: platform.device.openSettings },
         });
     }

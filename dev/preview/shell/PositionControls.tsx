@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import type { Coordinates } from '@util/geo';
 
 import demoData from '../../demo/assets/farm.json';
-import { sampleRoute } from '../../simulatedRoute';
+import { convertToCoordinates, sampleRoute } from '../../simulatedRoute';
 import { useDeviceState, useRunningPhone } from './runningPhone';
 import SegmentedControl from './SegmentedControl';
 
@@ -21,10 +21,6 @@ const MOVEMENTS: Record<string, Movement | null> = {
     Till: { route: demoData.routes.tillage, speedMps: 4 },
     Haul: { route: demoData.routes.haulage, speedMps: 10 },
 };
-
-function toCoordinates([lat = 0, lng = 0]: number[]): Coordinates {
-    return { lat, lng };
-}
 
 export default function PositionControls(): ReactElement {
     const { deviceStore } = useRunningPhone();
@@ -45,13 +41,16 @@ export default function PositionControls(): ReactElement {
 
     function startMovement(movement: Movement | null): void {
         setTravel(
-            movement && { movement, steps: sampleRoute(movement.route.map(toCoordinates), movement.speedMps).values() },
+            movement && {
+                movement,
+                steps: sampleRoute(movement.route.map(convertToCoordinates), movement.speedMps).values(),
+            },
         );
     }
 
     function moveToPlacemark(name: string): void {
         const placemark = demoData.placemarks.find((candidate) => candidate.name === name);
-        if (placemark) setDeviceState({ position: toCoordinates(placemark.position) });
+        if (placemark) setDeviceState({ position: convertToCoordinates(placemark.position) });
         setTravel(null);
     }
 

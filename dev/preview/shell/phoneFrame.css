@@ -66,6 +66,14 @@
     background: currentcolor;
 }
 
+.framed-app:has(.lock-screen) {
+    background: #125a35;
+}
+
+.framed-app:has(.lock-screen) #root {
+    opacity: 0;
+}
+
 .lock-screen {
     position: fixed;
     z-index: 9999;

@@ -17,14 +17,15 @@ const LABEL = 'Share my location';
 /** The whole card is the switch. A user without a farm has nobody to share with, and no card. */
 export default function SharingCard(): ReactElement | null {
     const { farm } = useMe();
-    const { isSharingOn, isInterrupted } = useSharingStatus();
+    const { isSharingOn, isInterrupted, problem } = useSharingStatus();
     const toggleSharing = useToggleSharing();
     if (!farm) return null;
 
     function describeStatus(farmName: string): { tone: Tone; text: string } {
         if (!isSharingOn) return { tone: 'neutral', text: 'Off on this phone' };
         if (isInterrupted) return { tone: 'warning', text: 'On, but not updating' };
-        return { tone: 'primary', text: `Visible to ${farmName} members` };
+        if (problem === 'foregroundOnly') return { tone: 'primary', text: 'Only while the app is open' };
+        return { tone: 'primary', text: `Visible to ${farmName}` };
     }
 
     const { tone, text } = describeStatus(farm.name);
