@@ -7,24 +7,17 @@ const NOTIFICATION_ICON_PATH = './assets/images/notification-icon.png';
 // Android's default of 6 MB is too small for the cache of a large farm and a day of unsent track points.
 const ASYNC_STORAGE_SIZE_MB = 100;
 
-const {
-    APP_VARIANT,
-    EXPO_PUBLIC_SERVER_URL = '',
-    EXPO_PUBLIC_GOOGLE_MAPS_IOS_API_KEY,
-    EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY,
-} = process.env;
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+const iosGoogleMapsApiKey = process.env.EXPO_PUBLIC_GOOGLE_MAPS_IOS_API_KEY;
+const androidGoogleMapsApiKey = process.env.EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY;
 
 /** null unless the server's address is https, which passkeys and release builds require. */
-const httpsHostname = EXPO_PUBLIC_SERVER_URL.startsWith('https://') ? new URL(EXPO_PUBLIC_SERVER_URL).hostname : null;
+const httpsHostname = serverUrl.startsWith('https://') ? new URL(serverUrl).hostname : null;
 
 function validateReleaseSettings(): void {
-    if (!httpsHostname) {
-        throw new Error(`A release build requires an https EXPO_PUBLIC_SERVER_URL, not "${EXPO_PUBLIC_SERVER_URL}"`);
-    }
-    const mapsKeys = { EXPO_PUBLIC_GOOGLE_MAPS_IOS_API_KEY, EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY };
-    for (const [name, value] of Object.entries(mapsKeys)) {
-        if (!value) throw new Error(`A release build requires ${name}`);
-    }
+    if (!httpsHostname) throw new Error(`A release build requires an https EXPO_PUBLIC_SERVER_URL, not "${serverUrl}"`);
+    if (!iosGoogleMapsApiKey) throw new Error('A release build requires EXPO_PUBLIC_GOOGLE_MAPS_IOS_API_KEY');
+    if (!androidGoogleMapsApiKey) throw new Error('A release build requires EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY');
 }
 
 const withAsyncStorageSize: ConfigPlugin = (expoConfig) =>
@@ -37,7 +30,7 @@ const withAsyncStorageSize: ConfigPlugin = (expoConfig) =>
         ),
     }));
 
-if (APP_VARIANT === 'release') validateReleaseSettings();
+if (process.env.APP_VARIANT === 'release') validateReleaseSettings();
 
 export default withAsyncStorageSize({
     name: 'Headland',
@@ -72,13 +65,7 @@ export default withAsyncStorageSize({
         ],
     },
     plugins: [
-        [
-            'react-native-maps',
-            {
-                iosGoogleMapsApiKey: EXPO_PUBLIC_GOOGLE_MAPS_IOS_API_KEY,
-                androidGoogleMapsApiKey: EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY,
-            },
-        ],
+        ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
         [
             'expo-location',
             {

@@ -42,7 +42,7 @@ export function createPositionMonitor(): PositionMonitor {
         getRecentPosition,
         clearPosition,
         acceptReadings(readings) {
-            const newReadings = selectNewReadings(readings, discardFutureReading(latestReading, Date.now()));
+            const newReadings = selectNewReadings(readings, discardFutureReading(latestReading, readings, Date.now()));
             const position = newReadings.reduce(selectPosition, store.getState().position);
             latestReading = newReadings.at(-1) ?? latestReading;
             if (position && position !== store.getState().position) {

@@ -38,7 +38,11 @@ test.each([
 });
 
 test('a reading is discarded after the clock is set back by an hour', () => {
-    expect(discardFutureReading(ORIGIN, -3_600_000)).toBeNull();
+    expect(discardFutureReading(ORIGIN, [createReading({ timestampMs: -3_600_000 })], -3_600_000)).toBeNull();
+});
+
+test("a reading is kept if the receiver's time is an hour ahead of the clock", () => {
+    expect(discardFutureReading(ORIGIN, [createReading({ timestampMs: 2000 })], -3_600_000)).toBe(ORIGIN);
 });
 
 describe('selectPosition', () => {

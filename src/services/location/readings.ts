@@ -19,9 +19,15 @@ export function isFixDue(reading: LocationReading, previousFix: LocationReading 
     return elapsedMs >= SEND_INTERVAL_MS || (elapsedMs > 0 && getDistanceM(previousFix, reading) >= SEND_DISTANCE_M);
 }
 
-/** Returns null for a reading from before the clock was set back, beside which every new one would look outdated. */
-export function discardFutureReading(reading: LocationReading | null, nowMs: number): LocationReading | null {
-    return reading && reading.timestampMs <= nowMs + MAX_CLOCK_SKEW_MS ? reading : null;
+/** Returns null if the clock was set back after previousReading, which would make all new readings look outdated. */
+export function discardFutureReading(
+    previousReading: LocationReading | null,
+    readings: LocationReading[],
+    nowMs: number,
+): LocationReading | null {
+    // A receiver that reports satellite time can be ahead of the phone's clock.
+    const latestMs = Math.max(nowMs, ...readings.map((reading) => reading.timestampMs));
+    return previousReading && previousReading.timestampMs <= latestMs + MAX_CLOCK_SKEW_MS ? previousReading : null;
 }
 
 /** Returns the readings that are later than previousReading, oldest first and one per timestamp. */

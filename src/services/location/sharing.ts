@@ -78,7 +78,7 @@ export function createSharing(dependencies: Dependencies): Sharing {
         async shareReadings(readings) {
             if (!store.getState().isSharingOn) return;
             const initialState = store.getState();
-            const previousFix = discardFutureReading(initialState.fix, Date.now());
+            const previousFix = discardFutureReading(initialState.fix, readings, Date.now());
             const fix = readings.reduce((last, reading) => (isFixDue(reading, last) ? reading : last), previousFix);
             if (fix !== previousFix) store.setState({ fix, isFixPending: true, nextAttemptAtMs: 0 });
             await sender.sendDueChanges();
