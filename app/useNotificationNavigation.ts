@@ -10,7 +10,7 @@ import type { TabName } from './routes';
 
 interface Destination {
     tab: TabName;
-    screen: string;
+    screen: keyof ReactNavigation.RootParamList;
     params?: object;
 }
 

@@ -7,8 +7,8 @@ import IconButton from '@components/IconButton';
 import IconTile from '@components/IconTile';
 import ListRow from '@components/ListRow';
 import PhotoImage from '@components/PhotoImage';
-import { useAction } from '@hooks/useAction';
 import { useColors } from '@hooks/useColors';
+import { useCopyText } from '@hooks/useCopyText';
 import { useServices } from '@hooks/useServices';
 import type { OutboxItem } from '@services/outbox/outboxItem';
 import { isPhotoUpload } from '@services/photos/pendingPhotos';
@@ -36,12 +36,9 @@ const RECORD_ICONS: Partial<Record<string, IconSource>> = {
 /** What the user did and typed, with Copy. */
 export default function UnsentItemRow({ item, trailing, children }: UnsentItemRowProps): ReactElement {
     const colors = useColors();
-    const { clock, notices, outbox, platform } = useServices();
+    const { clock, outbox } = useServices();
     const { title, text } = outbox.describeItem(item);
-    const { runAction: copyText } = useAction(async (copiedText: string) => {
-        await platform.device.copyText(copiedText);
-        notices.showNotice({ kind: 'success', title: 'Text copied' });
-    });
+    const copyText = useCopyText();
     const leading = isPhotoUpload(item) ? (
         <PhotoImage photoId={item.payload.photo.id} style={styles.photo} />
     ) : (

@@ -1,17 +1,17 @@
 import type { OutboxItem } from './outboxItem';
 import { describeDiscard, groupUnsentChanges } from './unsentChanges';
 
-test("a track's point batches form one change", () => {
+test("a track's items form one change", () => {
     const items = [
-        { id: 'batch 1', queue: 'trackBatches', entity: 'track.points', recordId: 'session' },
+        { id: 'start', queue: 'trackBatches', entity: 'track.start', recordId: 'session' },
         { id: 'comment 1', queue: 'commands', entity: 'task.comment', recordId: 'task' },
-        { id: 'batch 2', queue: 'trackBatches', entity: 'track.points', recordId: 'session' },
+        { id: 'batch', queue: 'trackBatches', entity: 'track.points', recordId: 'session' },
         { id: 'comment 2', queue: 'commands', entity: 'task.comment', recordId: 'task' },
     ] as OutboxItem[];
 
     const groupedIds = groupUnsentChanges(items).map((change) => change.items.map(({ id }) => id));
 
-    expect(groupedIds).toEqual([['batch 1', 'batch 2'], ['comment 1'], ['comment 2']]);
+    expect(groupedIds).toEqual([['start', 'batch'], ['comment 1'], ['comment 2']]);
 });
 
 test('the discard question lists five dependent changes and counts the rest', () => {

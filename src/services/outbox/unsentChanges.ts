@@ -9,11 +9,11 @@ export interface UnsentChange {
     items: OutboxItem[];
 }
 
-/** Returns one change per item, except that the many point batches of a track form a single change. */
+/** Returns one change per item, except that the start, point batches and stop of a track form a single change. */
 export function groupUnsentChanges(items: OutboxItem[]): UnsentChange[] {
     const changesByKey = new Map<string, UnsentChange>();
     for (const item of items) {
-        const key = item.queue === 'trackBatches' ? `${item.entity}/${item.recordId}` : item.id;
+        const key = item.queue === 'trackBatches' ? item.recordId : item.id;
         const change = changesByKey.get(key) ?? { item, items: [] };
         change.items.push(item);
         changesByKey.set(key, change);

@@ -47,7 +47,7 @@ export function createPhotoCommands(dependencies: Dependencies, files: PhotoFile
         errorTexts: {
             file_missing: 'The photo is no longer on this phone',
             not_found: 'What this photo belongs to is no longer available to you',
-            too_many_photos: 'A placemark can have at most 6 photos',
+            photo_limit: 'A placemark can have at most 6 photos',
             validation_failed: 'The photo is damaged',
         },
     });

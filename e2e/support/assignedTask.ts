@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { readResponse } from '@api/httpClient';
+import { createTeam } from '@test/support/accounts';
+
+import { getButton, openTab } from './fixtures';
+import { chooseDemoPhotos } from './photos';
+
+export const TASK_TITLE = 'Change tractor oil';
+
+/** Creates a team in which Anna has assigned one task to Tom. */
+export async function createTeamWithTask() {
+    const team = await createTeam();
+    const { anna, tom, farm } = team;
+    const taskId = randomUUID();
+    await readResponse(
+        anna.api.POST('/farms/{farmId}/tasks', {
+            params: { path: { farmId: farm.id } },
+            body: { id: taskId, title: TASK_TITLE, assigneeId: tom.user.id },
+        }),
+    );
+
+    async function reassignTask(assigneeId: string) {
+        const body = { assigneeId, updatedAt: new Date().toISOString() };
+        await readResponse(anna.api.PATCH('/tasks/{id}', { params: { path: { id: taskId } }, body }));
+    }
+
+    return { ...team, taskId, reassignTask };
+}
+
+export async function openAssignedTask(page: Page) {
+    await openTab(page, 'Tasks');
+    await getButton(page, new RegExp(`^${TASK_TITLE}`)).click();
+    await page.getByLabel('Add a comment').waitFor();
+}
+
+export async function addComment(page: Page, text: string) {
+    await page.getByLabel('Add a comment').fill(text);
+    await getButton(page, 'Send').click();
+}
+
+export async function openPhotoPicker(page: Page, origin: 'Camera' | 'Gallery') {
+    await getButton(page, 'Add photo').click();
+    await getButton(page, origin).click();
+}
+
+export async function attachDemoPhotos(page: Page, ...names: string[]) {
+    await openPhotoPicker(page, 'Gallery');
+    await chooseDemoPhotos(page, ...names);
+}
