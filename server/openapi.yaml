@@ -209,7 +209,7 @@ paths:
   /photos:
     post:
       operationId: uploadPhoto
-      summary: Adds a photo to a task, placemark or message. 409 `too_many_photos` for a full placemark.
+      summary: Adds a photo to a task, placemark or message. 409 `photo_limit` for a full placemark.
       description: >-
         The stored photo is upright and has no metadata. 400 for a file that is not a complete JPEG or exceeds 4096 px
         a side; 413 above 10 MB; 503 if the connection ends early or the disk is full.

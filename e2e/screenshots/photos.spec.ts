@@ -40,6 +40,6 @@ test('photo viewer', async ({ openPhone }) => {
     await captureScreen(page, 'photo-viewer-loading');
 
     await getButton(page, 'Next photo').click();
-    await expect(getText(page, 'Photo not loaded')).toBeVisible();
+    await expect(getText(page, 'Full photo not loaded')).toBeVisible();
     await captureScreen(page, 'photo-viewer-failed');
 });

@@ -48,6 +48,8 @@ test('unsent changes', async ({ openPhone }) => {
     await getButton(page, 'Discard').click();
     await captureScreen(page, 'unsent-pending');
 
+    await getButton(page, 'Discard: Photo for a task').click();
+    await getButton(page, 'Discard').click();
     await setDeviceState(page, { isAirplaneMode: false });
     await expect(getText(page, 'Everything is sent')).toBeVisible();
     await captureScreen(page, 'unsent-empty');

@@ -16,3 +16,23 @@ CREATE TABLE photos (
 );
 CREATE INDEX photos_by_owner ON photos (owner_type, owner_id);
 CREATE INDEX photos_by_farm ON photos (farm_id);
+
+-- The files that are to be removed: those of deleted photos and of uploads that have not committed. The server removes
+-- no other file, so starting it against the wrong database loses no photo.
+CREATE TABLE orphaned_photo_files (
+    storage_path text PRIMARY KEY,
+    remove_after timestamptz NOT NULL
+);
+
+-- +goose StatementBegin
+CREATE FUNCTION record_orphaned_photo_files() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO orphaned_photo_files SELECT storage_path, '-infinity' FROM deleted_photos;
+    RETURN NULL;
+END
+$$;
+-- +goose StatementEnd
+
+-- A trigger also covers the cascade from a deleted farm.
+CREATE TRIGGER photos_deleted AFTER DELETE ON photos REFERENCING OLD TABLE AS deleted_photos
+    EXECUTE FUNCTION record_orphaned_photo_files();

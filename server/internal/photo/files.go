@@ -3,18 +3,15 @@ package photo
 import (
 	"context"
 	"errors"
+	"io/fs"
 	"log/slog"
 	"os"
 	"path/filepath"
-	"regexp"
 	"syscall"
 
 	"headland/internal/api"
 	"headland/internal/apperror"
 )
-
-// fileNamePattern matches the names that fileStore creates, and captures the storage path.
-var fileNamePattern = regexp.MustCompile(`^([A-Z2-7]+)\.(?:upload|full\.jpg|thumbnail\.jpg)$`)
 
 // fileStore keeps each photo as two files whose names start with the photo's storage path.
 type fileStore struct {
@@ -45,10 +42,17 @@ func (f fileStore) writePhoto(storagePath string, photo convertedPhoto) error {
 	return errors.Join(directory.Sync(), directory.Close())
 }
 
-// removePhoto ignores errors, because RemoveOrphanedFilesJob removes what remains.
-func (f fileStore) removePhoto(storagePath string) {
-	_ = os.Remove(f.getPath(storagePath, api.PhotoSizeFull))
-	_ = os.Remove(f.getPath(storagePath, api.PhotoSizeThumbnail))
+// removeFiles removes whichever of the photo's files exist.
+func (f fileStore) removeFiles(storagePath string) error {
+	paths := []string{
+		f.getUploadPath(storagePath), f.getPath(storagePath, api.PhotoSizeFull), f.getPath(storagePath, api.PhotoSizeThumbnail),
+	}
+	for _, path := range paths {
+		if err := os.Remove(path); err != nil && !errors.Is(err, fs.ErrNotExist) {
+			return err
+		}
+	}
+	return nil
 }
 
 func writeDurableFile(path string, data []byte) error {

@@ -81,14 +81,14 @@ func receiveFile(part io.Reader, uploadPath string) error {
 }
 
 func parseFields(fields map[string]string) (photo api.Photo, err error) {
-	if photo.ID, err = uuid.Parse(fields["id"]); err != nil {
-		return photo, apperror.NewValidationFailed("id must be a UUID")
+	if photo.ID, err = uuid.Parse(fields["id"]); err != nil || photo.ID == uuid.Nil {
+		return photo, apperror.NewValidationFailed("id must be a UUID other than the nil UUID")
 	}
 	if photo.OwnerType = api.PhotoOwnerType(fields["ownerType"]); !photo.OwnerType.Valid() {
 		return photo, apperror.NewValidationFailed("ownerType must be task, placemark or message")
 	}
-	if photo.OwnerID, err = uuid.Parse(fields["ownerId"]); err != nil {
-		return photo, apperror.NewValidationFailed("ownerId must be a UUID")
+	if photo.OwnerID, err = uuid.Parse(fields["ownerId"]); err != nil || photo.OwnerID == uuid.Nil {
+		return photo, apperror.NewValidationFailed("ownerId must be a UUID other than the nil UUID")
 	}
 	if _, hasFile := fields["file"]; !hasFile {
 		return photo, apperror.NewValidationFailed("file is required")

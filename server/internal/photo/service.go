@@ -77,7 +77,7 @@ func (s *Service) DeletePhoto(ctx context.Context, caller feature.Caller, id uui
 		return owner.HandlePhotoChange(ctx, tx, caller, record.Photo)
 	})
 	if err == nil {
-		s.files.removePhoto(record.StoragePath)
+		_ = s.files.removeFiles(record.StoragePath) // RemoveOrphanedFilesJob retries a failure.
 	}
 	return err
 }

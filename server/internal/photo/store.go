@@ -2,6 +2,7 @@ package photo
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -63,7 +64,17 @@ func deleteRecord(ctx context.Context, tx pgx.Tx, id uuid.UUID) error {
 	return postgres.ReplaceNoRows(err, newNotFound(id))
 }
 
-func listPathsWithoutRecord(ctx context.Context, db postgres.Querier, storagePaths []string) ([]string, error) {
+func insertOrphan(ctx context.Context, db postgres.Querier, storagePath string, removeAfter time.Time) error {
+	_, err := db.Exec(ctx, `INSERT INTO orphaned_photo_files VALUES ($1, $2)`, storagePath, removeAfter)
+	return err
+}
+
+func listRemovableOrphans(ctx context.Context, db postgres.Querier, now time.Time, limit int) ([]string, error) {
 	return postgres.QueryValues[string](ctx, db,
-		`SELECT unnest($1::text[]) EXCEPT SELECT storage_path FROM photos WHERE storage_path = ANY($1)`, storagePaths)
+		`SELECT storage_path FROM orphaned_photo_files WHERE remove_after < $1 LIMIT $2`, now, limit)
+}
+
+func deleteOrphans(ctx context.Context, db postgres.Querier, storagePaths ...string) error {
+	_, err := db.Exec(ctx, `DELETE FROM orphaned_photo_files WHERE storage_path = ANY($1)`, storagePaths)
+	return err
 }

@@ -19,6 +19,27 @@ import (
 // and concurrent uploads with one id cannot overwrite each other.
 func (s *Service) UploadPhoto(ctx context.Context, caller feature.Caller, form *multipart.Reader) (api.Photo, error) {
 	storagePath := rand.Text()
+	if err := insertOrphan(ctx, s.Pool, storagePath, s.Clock.Now().Add(uploadGracePeriod)); err != nil {
+		return api.Photo{}, err
+	}
+	photo, err := s.storeFiles(ctx, caller, form, storagePath)
+	if err != nil {
+		_ = s.files.removeFiles(storagePath) // RemoveOrphanedFilesJob retries a failure.
+		return api.Photo{}, err
+	}
+	stored, err := s.commitRecord(ctx, caller, photoRecord{Photo: photo, UploaderID: caller.UserID, StoragePath: storagePath})
+	// After a database error the commit may have succeeded, so those files are left to RemoveOrphanedFilesJob.
+	isRepeatedUpload := err == nil && stored.StoragePath != storagePath
+	if isRepeatedUpload || isRefusal(err) {
+		_ = s.files.removeFiles(storagePath)
+	}
+	return stored.Photo, err
+}
+
+// storeFiles receives, checks and converts an upload, and returns the photo whose files it has written.
+func (s *Service) storeFiles(
+	ctx context.Context, caller feature.Caller, form *multipart.Reader, storagePath string,
+) (api.Photo, error) {
 	uploadPath := s.files.getUploadPath(storagePath)
 	defer os.Remove(uploadPath)
 	// The form is read before any refusal, because a client that is still sending would see only a reset connection.
@@ -34,18 +55,10 @@ func (s *Service) UploadPhoto(ctx context.Context, caller feature.Caller, form *
 		return api.Photo{}, err
 	}
 	if err := s.files.writePhoto(storagePath, converted); err != nil {
-		s.files.removePhoto(storagePath)
 		return api.Photo{}, reportStorageFailure(ctx, err)
 	}
-
 	photo.Width, photo.Height, photo.CreatedAt = converted.size.X, converted.size.Y, s.Clock.Now()
-	stored, err := s.commitRecord(ctx, caller, photoRecord{Photo: photo, UploaderID: caller.UserID, StoragePath: storagePath})
-	// After a database error the commit may have succeeded, so those files are left to RemoveOrphanedFilesJob.
-	isRepeatedUpload := err == nil && stored.StoragePath != storagePath
-	if isRepeatedUpload || isRefusal(err) {
-		s.files.removePhoto(storagePath)
-	}
-	return stored.Photo, err
+	return photo, nil
 }
 
 func (s *Service) convertUpload(ctx context.Context, uploadPath string) (convertedPhoto, error) {
@@ -73,6 +86,9 @@ func (s *Service) commitRecord(ctx context.Context, caller feature.Caller, recor
 			return photoRecord{}, err
 		}
 		if isInserted {
+			if err := deleteOrphans(ctx, tx, record.StoragePath); err != nil {
+				return photoRecord{}, err
+			}
 			return record, owner.HandlePhotoChange(ctx, tx, caller, record.Photo)
 		}
 		stored, err := getRecord(ctx, tx, record.ID)

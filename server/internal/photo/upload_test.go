@@ -62,6 +62,7 @@ func TestInvalidUploadIsRefusedAndLeavesNoFile(t *testing.T) {
 		"4097 × 8 px":            func(form *PhotoForm) { form.File = NewJPEG(t, 4097, 8) },
 		"file is required":       func(form *PhotoForm) { form.File = nil },
 		"id must be a UUID":      func(form *PhotoForm) { form.ID = "../photo" },
+		"nil UUID":               func(form *PhotoForm) { form.ID = uuid.Nil.String() },
 		"ownerType must be":      func(form *PhotoForm) { form.OwnerType = "machine" },
 		"ownerId must be a UUID": func(form *PhotoForm) { form.OwnerID = "" },
 	}

@@ -35,8 +35,7 @@ export default function ZoomablePhoto({ photoId, ...zoomOptions }: ZoomOptions &
             {status === 'failed' && (
                 <Banner
                     icon='cloud-offline'
-                    title='Photo not loaded'
-                    text='Check your connection.'
+                    title='Full photo not loaded'
                     action={{ label: 'Try again', onPress: retryLoad }}
                     style={styles.banner}
                 />
@@ -54,5 +53,5 @@ const styles = StyleSheet.create({
         borderRadius: RADII.pill,
         backgroundColor: FIXED_COLORS.scrim,
     },
-    banner: { margin: SPACING.l },
+    banner: { margin: SPACING.l, marginTop: 'auto' },
 });

@@ -47,7 +47,7 @@ test('Discard names the dependent changes and then removes them too', async () =
 
     await pressButton('Discard: New task');
     expect(screen.getByText(/also discards 1 change that needs it: • Comment/)).toBeOnTheScreen();
-    await pressButton('Discard');
+    await userEvent.press(screen.getByLabelText('Discard'));
 
     expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
     expect(sendPayload).toHaveBeenCalledTimes(1);

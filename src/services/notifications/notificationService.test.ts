@@ -1,5 +1,6 @@
 import { ApiError } from '@api/errors';
 import type { Me } from '@api/schema';
+import { createJsonResponse } from '@test/fakes/network';
 import { createOfflineCore } from '@test/support/offlineCore';
 
 import { createNotificationService } from './notificationService';
@@ -13,7 +14,7 @@ function createApp() {
 
 async function sendRefusedChange({ credentials, profile, outbox }: ReturnType<typeof createApp>) {
     await credentials.updateTokens({ token: 'token' });
-    profile.store.setState({ me: { user: { id: 'tom' } } as Me });
+    profile.store.setState({ me: { user: { id: 'tom' }, farm: { id: 'farm' } } as Me });
     const command = outbox.defineCommand<null>({
         entity: 'task.edit',
         queue: 'commands',
@@ -99,6 +100,27 @@ test('reminders are scheduled once permission is granted', async () => {
     await notifications.requestPermission();
 
     expect(system.reminders).toHaveLength(1);
+});
+
+test('a suppression rule also applies in the background', async () => {
+    const { notifications, platform, system } = createApp();
+    notifications.addSuppressionRule((data) => data.conversationId === 'farm-chat');
+    await platform.device.setForeground(false);
+
+    await notifications.showNotification(MESSAGE);
+
+    expect(system.shownNotifications).toEqual([]);
+});
+
+test('a change that is refused because the user was removed from the farm raises no notice', async () => {
+    const app = createApp();
+    jest.spyOn(app.platform.network, 'sendRequest').mockResolvedValueOnce(
+        createJsonResponse({ user: { id: 'tom' }, farm: null }),
+    );
+
+    await sendRefusedChange(app);
+
+    expect(app.getNotices()).toEqual([]);
 });
 
 test('a refused change raises an error notice', async () => {

@@ -5,11 +5,12 @@ import type { NotificationPermission } from '@platform/notifier';
 import type { CoreServices } from '../core/coreServices';
 import type { Runtime } from '../core/runtime';
 import { createInbox, type Inbox } from './inbox';
+import { reportOutboxFailures } from './outboxFailures';
 import { createPresenter, type Presenter } from './presenter';
 import { createReminderScheduler, type ReminderScheduler } from './reminders';
 
 export interface NotificationService
-    extends Omit<Presenter, 'showFailure'>, Pick<Inbox, 'fetchIfDue'>, Pick<ReminderScheduler, 'replaceReminders'> {
+    extends Presenter, Pick<Inbox, 'fetchIfDue'>, Pick<ReminderScheduler, 'replaceReminders'> {
     /** permission is null until the app has come to the foreground. */
     permissionStore: StoreApi<{ permission: NotificationPermission | null }>;
     /** Shows the system's question, at most once per launch. Resolves to whether notifications are allowed. */
@@ -38,14 +39,7 @@ export function createNotificationService(core: CoreServices & { runtime: Runtim
         await runtime.restoreState();
         await Promise.all([inbox.fetchNotifications(), outbox.sendDueItems()]);
     });
-    outbox.addFailureListener((item) =>
-        presenter.showFailure({
-            id: 'outbox-failure',
-            title: `Not sent: ${outbox.describeItem(item).title}`,
-            body: item.failureText,
-            data: { outboxItemId: item.id },
-        }),
-    );
+    reportOutboxFailures(core, presenter);
     lifecycle.enteredForeground.addListener(async () => applyPermission(await notifier.getPermission()));
     lifecycle.enteredForeground.addListener(updatePeriodicTask);
     lifecycle.sessionStarted.addListener(updatePeriodicTask);
@@ -53,14 +47,12 @@ export function createNotificationService(core: CoreServices & { runtime: Runtim
     lifecycle.sessionEnding.addListener(() => reminders.replaceReminders([]));
     lifecycle.sessionEnding.addListener(() => notifier.dismissNotifications(() => true));
     lifecycle.membershipEnding.addListener(() =>
-        notifier.dismissNotifications((data) => Boolean(data.taskId ?? data.conversationId)),
+        notifier.dismissNotifications((data) => Boolean(data.taskId ?? data.conversationId ?? data.outboxItemId)),
     );
 
     return {
         permissionStore,
-        addTapListener: presenter.addTapListener,
-        showNotification: presenter.showNotification,
-        suppressConversation: presenter.suppressConversation,
+        ...presenter,
         fetchIfDue: inbox.fetchIfDue,
         replaceReminders: reminders.replaceReminders,
         async requestPermission() {

@@ -5,6 +5,8 @@ import type { CoreServices } from '../core/coreServices';
 import type { Notice } from '../core/notices';
 import { createSystemNotification, type LocalNotification } from './localNotification';
 
+type SuppressionRule = (data: NotificationData) => boolean;
+
 /** Decides how a notification reaches the user, and reports taps. */
 export interface Presenter {
     /** Without permission, it is shown as a notice inside the app. Never rejects. */
@@ -13,6 +15,10 @@ export interface Presenter {
     showFailure(notification: LocalNotification): Promise<void>;
     /** Dismisses the conversation's notifications, and shows no new ones while the app is in the foreground. */
     suppressConversation(conversationId: string): Unsubscribe;
+    /** No notification that matches a rule is shown, in the foreground or the background. */
+    addSuppressionRule(isMatch: SuppressionRule): Unsubscribe;
+    /** Dismisses the shown notifications that a rule now matches. Never rejects. */
+    dismissSuppressedNotifications(): Promise<void>;
     /** Also reports the tap that launched the app. */
     addTapListener(listener: (data: NotificationData) => void): Unsubscribe;
 }
@@ -21,13 +27,15 @@ type Dependencies = Pick<CoreServices, 'platform' | 'lifecycle' | 'notices'>;
 
 export function createPresenter({ platform: { notifier, device }, lifecycle, notices }: Dependencies): Presenter {
     const noticeTaps = createEmitter<NotificationData>();
-    const suppressions = new Set<{ conversationId: string }>();
+    const suppressionRules = new Set<SuppressionRule>();
+
+    function addSuppressionRule(isMatch: SuppressionRule): Unsubscribe {
+        suppressionRules.add(isMatch);
+        return () => void suppressionRules.delete(isMatch);
+    }
 
     function isSuppressed(data: NotificationData = {}): boolean {
-        return (
-            device.isInForeground() &&
-            [...suppressions].some(({ conversationId }) => conversationId === data.conversationId)
-        );
+        return [...suppressionRules].some((isMatch) => isMatch(data));
     }
 
     async function dismissSuppressedNotifications(): Promise<void> {
@@ -58,15 +66,18 @@ export function createPresenter({ platform: { notifier, device }, lifecycle, not
 
     return {
         showNotification,
+        addSuppressionRule,
+        dismissSuppressedNotifications,
         async showFailure(notification) {
             if (device.isInForeground()) showNotice('error', notification);
             else await showNotification(notification);
         },
         suppressConversation(conversationId) {
-            const suppression = { conversationId };
-            suppressions.add(suppression);
+            const removeRule = addSuppressionRule(
+                (data) => device.isInForeground() && data.conversationId === conversationId,
+            );
             void dismissSuppressedNotifications();
-            return () => void suppressions.delete(suppression);
+            return removeRule;
         },
         addTapListener(listener) {
             const subscriptions = [noticeTaps.addListener(listener), notifier.addTapListener(listener)];

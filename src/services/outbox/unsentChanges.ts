@@ -25,7 +25,7 @@ const MAX_LISTED_TITLE_COUNT = 5;
 
 /** Returns the text of the question before a discard. dependentTitles names each change that is discarded with it. */
 export function describeDiscard(title: string, dependentTitles: string[]): string {
-    const consequence = `“${title}” will be removed from this phone and will not be sent.`;
+    const consequence = `${title} will be removed from this phone and will not be sent.`;
     if (dependentTitles.length === 0) return consequence;
     const lines = dependentTitles.slice(0, MAX_LISTED_TITLE_COUNT);
     if (dependentTitles.length > lines.length) lines.push(`and ${dependentTitles.length - lines.length} more`);
