@@ -5,6 +5,7 @@ import { uploadDemoPhoto } from '@dev/demo/uploadDemoPhoto';
 import { createTeamWithTask, openAssignedTask } from '../support/assignedTask';
 import { captureScreen } from '../support/captureScreen';
 import { getButton, getText, test } from '../support/fixtures';
+import { chooseDemoPhotos } from '../support/photos';
 
 test('photo picker', async ({ openPhone }) => {
     const page = await openPhone((await createTeamWithTask()).tom, { device: { isCameraAllowed: false } });
@@ -13,6 +14,7 @@ test('photo picker', async ({ openPhone }) => {
     await captureScreen(page, 'photo-origin');
 
     await getButton(page, 'Camera').click();
+    await chooseDemoPhotos(page, 'oil-filter');
     await expect(getText(page, 'Camera access is off')).toBeVisible();
     await captureScreen(page, 'photo-camera-denied');
 });

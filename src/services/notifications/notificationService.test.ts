@@ -22,7 +22,7 @@ async function sendRefusedChange({ credentials, profile, outbox }: ReturnType<ty
         describePayload: () => ({ title: 'Task edit' }),
     });
     await command.enqueueItem(null, { recordId: 'task' });
-    await outbox.sendDueItems();
+    await jest.advanceTimersByTimeAsync(0);
 }
 
 beforeEach(() => jest.useFakeTimers());

@@ -11,7 +11,7 @@ export interface Dispatcher {
     sendDueItems(): Promise<void>;
     /** Cancels the backoff of every item, then behaves like sendDueItems. */
     retryImmediately(): Promise<void>;
-    /** Reports each item that the server refuses. */
+    /** Reports each item that the server refuses. The queue does not wait for the listener. */
     addFailureListener(listener: (item: FailedItem) => void | Promise<void>): Unsubscribe;
     isSending(itemId: string): boolean;
     cancelTimer(): void;
@@ -46,7 +46,7 @@ export function createDispatcher({ repository, canSend, sendItem, getErrorTexts 
                 failureText,
             });
             const isDiscarded = !repository.getItems().some(({ id }) => id === item.id);
-            if (failureText !== null && !isDiscarded) await failures.emitEvent({ ...item, failureText });
+            if (failureText !== null && !isDiscarded) void failures.emitEvent({ ...item, failureText });
         }
     }
 

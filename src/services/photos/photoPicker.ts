@@ -37,16 +37,17 @@ export function createPhotoPicker({ platform, cache, notices }: Dependencies, fi
     const store = cache.createStore<PickerState>('photoPicker', { openRequest: null, recovery: null });
 
     async function openPicker({ origin, maxCount }: PickRequest): Promise<string[]> {
-        if (origin === 'camera') {
-            if (await platform.photos.requestCameraPermission()) return platform.photos.openCamera();
-            notices.showNotice({
-                kind: 'info',
-                title: 'Camera access is off',
-                text: 'You can choose from the gallery instead.',
-                action: { label: 'Settings', onPress: () => void platform.device.openSettings() },
-            });
-        }
-        return platform.photos.openGallery(maxCount);
+        if (origin === 'gallery') return platform.photos.openGallery(maxCount);
+        if (await platform.photos.requestCameraPermission()) return platform.photos.openCamera();
+        const sourceUris = await platform.photos.openGallery(maxCount);
+        // The notice follows the gallery, which would cover it.
+        notices.showNotice({
+            kind: 'info',
+            title: 'Camera access is off',
+            text: 'The gallery opened instead.',
+            action: { label: 'Settings', onPress: () => void platform.device.openSettings() },
+        });
+        return sourceUris;
     }
 
     async function importPhotos(sourceUris: string[], maxCount: number): Promise<LocalPhoto[]> {
