@@ -15,11 +15,11 @@ export function reportOutboxFailures({ lifecycle, outbox, sync }: Dependencies, 
         await sync.refreshCollection('me');
         const isQueued = outbox.store.getState().items.some(({ id }) => id === item.id);
         if (!isQueued || formerFarmItemIds.includes(item.id)) return;
-        await presenter.showFailure({
-            id: 'outbox-failure',
-            title: `Not sent: ${outbox.describeItem(item).title}`,
-            body: item.failureText,
-            data: { outboxItemId: item.id },
-        });
+        const data = { outboxItemId: item.id };
+        const title = `Not sent: ${outbox.describeItem(item).title}`;
+        await presenter.alertUser(
+            { kind: 'error', title, text: item.failureText, action: presenter.createOpenAction(data) },
+            data,
+        );
     });
 }

@@ -11,8 +11,10 @@ type SuppressionRule = (data: NotificationData) => boolean;
 export interface Presenter {
     /** Without permission, it is shown as a notice inside the app. Never rejects. */
     showNotification(notification: LocalNotification): Promise<void>;
-    /** Shows an error notice while the app is open, and a notification otherwise. */
-    showFailure(notification: LocalNotification): Promise<void>;
+    /** Shows notice while the app is open, and otherwise a notification whose tap opens data. Never rejects. */
+    alertUser(notice: Notice, data?: NotificationData): Promise<void>;
+    /** Returns the action of a notice that opens what a tap on a notification with data would. */
+    createOpenAction(data: NotificationData): Notice['action'];
     /** Dismisses the conversation's notifications, and shows no new ones while the app is in the foreground. */
     suppressConversation(conversationId: string): Unsubscribe;
     /** No notification that matches a rule is shown, in the foreground or the background. */
@@ -22,6 +24,8 @@ export interface Presenter {
     /** Also reports the tap that launched the app. */
     addTapListener(listener: (data: NotificationData) => void): Unsubscribe;
 }
+
+const ALERT_DURATION_MS = 10_000;
 
 type Dependencies = Pick<CoreServices, 'platform' | 'lifecycle' | 'notices'>;
 
@@ -44,9 +48,8 @@ export function createPresenter({ platform: { notifier, device }, lifecycle, not
             .catch((error: unknown) => console.warn('Notifications were not dismissed', error));
     }
 
-    function showNotice(kind: Notice['kind'], { title, body, data }: LocalNotification): void {
-        const action = data && { label: 'Open', onPress: () => void noticeTaps.emitEvent(data) };
-        notices.showNotice({ kind, title, text: body, action });
+    function createOpenAction(data: NotificationData): Notice['action'] {
+        return { label: 'Open', onPress: () => void noticeTaps.emitEvent(data) };
     }
 
     async function showNotification(notification: LocalNotification): Promise<void> {
@@ -55,7 +58,8 @@ export function createPresenter({ platform: { notifier, device }, lifecycle, not
             if ((await notifier.getPermission()) === 'granted') {
                 await notifier.showNotification(createSystemNotification(notification));
             } else if (device.isInForeground()) {
-                showNotice('info', notification);
+                const { title, body, data } = notification;
+                notices.showNotice({ kind: 'info', title, text: body, action: data && createOpenAction(data) });
             }
         } catch (error) {
             console.warn(`Notification ${notification.id} was not shown`, error);
@@ -68,9 +72,11 @@ export function createPresenter({ platform: { notifier, device }, lifecycle, not
         showNotification,
         addSuppressionRule,
         dismissSuppressedNotifications,
-        async showFailure(notification) {
-            if (device.isInForeground()) showNotice('error', notification);
-            else await showNotification(notification);
+        createOpenAction,
+        async alertUser(notice, data) {
+            if (device.isInForeground()) notices.showNotice({ durationMs: ALERT_DURATION_MS, ...notice });
+            else
+                await showNotification({ id: device.generateId(), title: notice.title, body: notice.text ?? '', data });
         },
         suppressConversation(conversationId) {
             const removeRule = addSuppressionRule(

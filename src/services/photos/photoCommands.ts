@@ -1,5 +1,5 @@
-import { ApiError, hasErrorCode } from '@api/errors';
-import { readResponse } from '@api/httpClient';
+import { ApiError } from '@api/errors';
+import { readDeletionResponse } from '@api/httpClient';
 import { postPhoto } from '@api/postPhoto';
 import type { Photo } from '@api/schema';
 import { createEmitter, type Unsubscribe } from '@util/emitter';
@@ -56,11 +56,7 @@ export function createPhotoCommands(dependencies: Dependencies, files: PhotoFile
         entity: DELETION_ENTITY,
         queue: 'commands',
         async sendPayload(payload) {
-            try {
-                await readResponse(api.DELETE('/photos/{id}', { params: { path: { id: payload.photoId } } }));
-            } catch (error) {
-                if (!hasErrorCode(error, 'not_found')) throw error;
-            }
+            await readDeletionResponse(api.DELETE('/photos/{id}', { params: { path: { id: payload.photoId } } }));
             await changes.emitEvent({ ...payload, photo: null });
         },
         describePayload: ({ ownerType }) => ({ title: `Photo removed from a ${ownerType}` }),
