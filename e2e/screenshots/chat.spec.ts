@@ -24,6 +24,7 @@ test('chat list and conversations', async ({ openPhone }) => {
     await captureScreen(page, 'chat-new');
 
     await getButton(page, 'Chat with Paul Hayes').click();
+    await expect(getButton(page, 'Chat with Paul Hayes')).toBeHidden();
     await captureScreen(page, 'chat-conversation-empty');
 
     await getButton(page, 'Back').click();
@@ -58,6 +59,7 @@ test('unsent messages and a closed chat', async ({ openPhone }) => {
     await readResponse(rob.api.DELETE('/friendships/{id}', { params: { path: { id } } }));
     await setDeviceState(page, { isAirplaneMode: false });
     await expect(getButton(page, 'Retry')).toBeVisible();
+    await expect(getText(page, 'Not sent: Message')).toBeHidden();
     await captureScreen(page, 'chat-closed');
 
     await getMessage(page, 'Mind the power line').click();
@@ -123,4 +125,18 @@ test("a service provider's chats", async ({ openPhone }) => {
 
     await getChatRow(page, 'Anna Berg').click();
     await captureScreen(page, 'chat-conversation-provider');
+});
+
+test('chat lists without anyone to chat with', async ({ openPhone }) => {
+    const [anna, rob] = await Promise.all([createUser('Anna Berg'), createUser('Rob Fischer')]);
+    await createFarmWithMembers('North Field', anna, []);
+    const ownerPage = await openPhone(anna);
+    await openTab(ownerPage, 'Chat');
+    await captureScreen(ownerPage, 'chat-list-no-members');
+
+    const providerPage = await openPhone(rob);
+    await getButton(providerPage, /service provider/).click();
+    await getButton(providerPage, 'Open Headland').click();
+    await openTab(providerPage, 'Chat');
+    await captureScreen(providerPage, 'chat-list-provider-empty');
 });

@@ -48,20 +48,25 @@ func getConversation(ctx context.Context, db postgres.Querier, id, userID uuid.U
 	return conversation, postgres.ReplaceNoRows(err, apperror.NewNotFound("conversation", id))
 }
 
-// requireReader returns the id of the conversation's farm, or not_found unless the user can read the conversation.
-func requireReader(ctx context.Context, db postgres.Querier, id, userID uuid.UUID) (uuid.UUID, error) {
-	farmID, err := postgres.QueryValue[uuid.UUID](ctx, db,
-		`SELECT farm_id FROM conversation_readers WHERE conversation_id = $1 AND user_id = $2`, id, userID)
-	return farmID, postgres.ReplaceNoRows(err, apperror.NewNotFound("conversation", id))
+type conversationHeader struct {
+	FarmID  uuid.UUID
+	LastSeq int
+}
+
+// getConversationHeader authorizes like getConversation, without listing the participants.
+func getConversationHeader(ctx context.Context, db postgres.Querier, id, userID uuid.UUID) (conversationHeader, error) {
+	header, err := postgres.QueryRecord[conversationHeader](ctx, db,
+		`SELECT farm_id, last_seq FROM conversation_readers WHERE conversation_id = $1 AND user_id = $2`, id, userID)
+	return header, postgres.ReplaceNoRows(err, apperror.NewNotFound("conversation", id))
 }
 
 // lockConversation is getConversation for a write. Participants, last_seq and read markers stay unchanged until commit.
 func lockConversation(ctx context.Context, tx pgx.Tx, id, userID uuid.UUID) (api.Conversation, error) {
-	farmID, err := requireReader(ctx, tx, id, userID)
+	header, err := getConversationHeader(ctx, tx, id, userID)
 	if err != nil {
 		return api.Conversation{}, err
 	}
-	if _, err := farm.LockRelation(ctx, tx, farmID, userID); err != nil {
+	if _, err := farm.LockRelation(ctx, tx, header.FarmID, userID); err != nil {
 		return api.Conversation{}, err
 	}
 	if _, err := tx.Exec(ctx, `SELECT FROM conversations WHERE id = $1 FOR NO KEY UPDATE`, id); err != nil {

@@ -9,6 +9,7 @@ import (
 	"headland/internal/api"
 	"headland/internal/feature"
 	"headland/internal/pagination"
+	"headland/internal/postgres"
 )
 
 const defaultPageSize = 50
@@ -20,11 +21,8 @@ type seqRange struct {
 	IsAscending bool `json:"ascending"`
 }
 
-func parseSeqRange(params api.ListMessagesParams) (seqRange, error) {
-	cursorRange, err := pagination.DecodeCursor[seqRange](params.Cursor)
-	if cursorRange != nil {
-		return *cursorRange, nil
-	}
+// parseSeqRange returns the requested range, limited to the messages 1 to lastSeq.
+func parseSeqRange(params api.ListMessagesParams, lastSeq int) (seqRange, error) {
 	bounds := seqRange{BeforeSeq: math.MaxInt}
 	if params.BeforeSeq != nil {
 		bounds.BeforeSeq = *params.BeforeSeq
@@ -32,6 +30,11 @@ func parseSeqRange(params api.ListMessagesParams) (seqRange, error) {
 	if params.AfterSeq != nil {
 		bounds.AfterSeq, bounds.IsAscending = *params.AfterSeq, true
 	}
+	cursorBounds, err := pagination.DecodeCursor[seqRange](params.Cursor)
+	if cursorBounds != nil {
+		bounds = *cursorBounds
+	}
+	bounds.AfterSeq, bounds.BeforeSeq = max(bounds.AfterSeq, 0), min(bounds.BeforeSeq, lastSeq+1)
 	return bounds, err
 }
 
@@ -49,26 +52,35 @@ func (r seqRange) getRemainder(lastMessage api.Message) seqRange {
 func (s *Service) ListMessages(
 	ctx context.Context, caller feature.Caller, conversationID uuid.UUID, params api.ListMessagesParams,
 ) (api.MessageList, error) {
-	if _, err := requireReader(ctx, s.Pool, conversationID, caller.UserID); err != nil {
-		return api.MessageList{}, err
-	}
-	bounds, err := parseSeqRange(params)
+	header, err := getConversationHeader(ctx, s.Pool, conversationID, caller.UserID)
 	if err != nil {
 		return api.MessageList{}, err
 	}
-	pageSize, direction := defaultPageSize, "DESC"
+	bounds, err := parseSeqRange(params, header.LastSeq)
+	if err != nil {
+		return api.MessageList{}, err
+	}
+	pageSize := defaultPageSize
 	if params.Limit != nil {
 		pageSize = *params.Limit
 	}
-	if bounds.IsAscending {
-		direction = "ASC"
-	}
-	messages, err := queryMessages(ctx, s.Pool,
-		`WHERE conversation_id = $1 AND seq > $2 AND seq < $3 ORDER BY seq `+direction+` LIMIT $4`,
-		conversationID, bounds.AfterSeq, bounds.BeforeSeq, pageSize+1)
+	messages, err := listMessagesInRange(ctx, s.Pool, conversationID, bounds, pageSize+1)
 	if err != nil {
 		return api.MessageList{}, err
 	}
 	items, nextCursor, err := pagination.SplitPage(messages, pageSize, bounds.getRemainder)
 	return api.MessageList{Items: items, NextCursor: nextCursor}, err
+}
+
+// listMessagesInRange narrows the range to limit messages, which is exact because seq has no gaps. Unlike LIMIT, that
+// bounds the work under any query plan.
+func listMessagesInRange(
+	ctx context.Context, db postgres.Querier, conversationID uuid.UUID, bounds seqRange, limit int,
+) ([]api.Message, error) {
+	const clauses = `WHERE conversation_id = $1 AND seq > $2 AND seq < $3 ORDER BY seq`
+	afterSeq, beforeSeq := bounds.AfterSeq, bounds.BeforeSeq
+	if bounds.IsAscending {
+		return queryMessages(ctx, db, clauses, conversationID, afterSeq, min(beforeSeq, afterSeq+limit+1))
+	}
+	return queryMessages(ctx, db, clauses+` DESC`, conversationID, max(afterSeq, beforeSeq-limit-1), beforeSeq)
 }

@@ -1,6 +1,8 @@
 package chat
 
 import (
+	"strconv"
+
 	"github.com/google/uuid"
 
 	"headland/internal/api"
@@ -30,7 +32,7 @@ func buildNotification(conversation api.Conversation, message api.Message, frien
 		FarmID:       conversation.FarmID,
 		Title:        title,
 		Body:         body,
-		Data:         map[string]string{"conversationId": conversation.ID.String()},
+		Data:         map[string]string{"conversationId": conversation.ID.String(), "messageSeq": strconv.Itoa(message.Seq)},
 	}
 }
 

@@ -17,7 +17,7 @@ export default function ClosedChatNotice({ chat }: { chat: Chat }): ReactElement
             <Banner
                 icon='lock-closed'
                 title='This chat is closed'
-                text='You can read it, but you can’t send new messages.'
+                text='You can still read it.'
                 action={draftText ? { label: 'Copy draft', onPress: () => void copyText(draftText) } : undefined}
             />
         </ActionBar>

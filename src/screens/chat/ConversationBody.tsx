@@ -21,9 +21,7 @@ import { useMessageHistory } from './useMessageHistory';
 export default function ConversationBody({ chat }: { chat: Chat }): ReactElement {
     const ownUserId = useMe().user.id;
     const { items: outboxItems } = useStore(useServices().outbox.store);
-    const { messages, unreadBoundary, errorText, loadNewMessages, loadOlderMessages } = useMessageHistory(
-        chat.conversation?.id,
-    );
+    const { messages, unreadBoundary, newMessagesState, olderMessagesState } = useMessageHistory(chat.conversation?.id);
     const [selectedMessageId, setSelectedMessageId] = useState<string>();
     const [viewedPhotoId, setViewedPhotoId] = useState<string>();
 
@@ -34,12 +32,7 @@ export default function ConversationBody({ chat }: { chat: Chat }): ReactElement
     const selectedEntry = entries.find(({ content }) => content.id === selectedMessageId);
 
     if (entries.length === 0 && chat.conversation?.lastMessage) {
-        return (
-            <LoadingState
-                loadState={{ errorText, refreshData: loadNewMessages }}
-                errorTitle='Messages could not be loaded'
-            />
-        );
+        return <LoadingState loadState={newMessagesState} errorTitle='Messages could not be loaded' />;
     }
     if (entries.length === 0) {
         const audience = chat.isFarmChat ? `Everyone at ${chat.title}` : `Only you and ${chat.title}`;
@@ -54,10 +47,13 @@ export default function ConversationBody({ chat }: { chat: Chat }): ReactElement
                 entries={entries}
                 topStatus={
                     hasOlderMessages(messages) ? (
-                        <OlderMessagesStatus errorText={errorText} onRetry={loadOlderMessages} />
+                        <OlderMessagesStatus
+                            errorText={olderMessagesState.errorText}
+                            onRetry={olderMessagesState.refreshData}
+                        />
                     ) : null
                 }
-                onTopReached={loadOlderMessages}
+                onTopReached={olderMessagesState.refreshData}
                 onSelectMessage={setSelectedMessageId}
                 onViewPhoto={setViewedPhotoId}
             />

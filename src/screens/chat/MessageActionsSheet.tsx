@@ -5,8 +5,8 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import AppText from '@components/AppText';
 import Avatar from '@components/Avatar';
-import Banner from '@components/Banner';
 import Button from '@components/Button';
+import FieldError from '@components/FieldError';
 import Sheet from '@components/Sheet';
 import SheetHeader from '@components/SheetHeader';
 import { useCopyText } from '@hooks/useCopyText';
@@ -55,9 +55,7 @@ export default function MessageActionsSheet({ chat, entry, onClose }: MessageAct
             />
             <View style={styles.content}>
                 {content.text !== '' && <AppText numberOfLines={4}>{content.text}</AppText>}
-                {outboxItem?.failureText && (
-                    <Banner icon='alert-circle' tone='danger' title='Not sent' text={outboxItem.failureText} />
-                )}
+                {outboxItem?.failureText && <FieldError text={`Not sent. ${outboxItem.failureText}`} />}
                 {content.text !== '' && (
                     <Button label='Copy text' icon='copy-outline' variant='secondary' onPress={copyMessage} />
                 )}

@@ -62,8 +62,12 @@ export default function MessageBubble({
             </Touchable>
         );
     }
+    const cardStyle = [
+        styles.card,
+        { backgroundColor: colors.surface, borderColor: isOwn ? colors.primary : colors.border },
+    ];
     return (
-        <View style={[bubbleStyle, styles.attachment]}>
+        <View style={[bubbleStyle, styles.attachment, content.kind === 'placemark' && cardStyle]}>
             {senderLine && <View style={styles.attachmentText}>{senderLine}</View>}
             {content.kind === 'photo' ? (
                 <MessagePhoto
@@ -98,5 +102,6 @@ const styles = StyleSheet.create({
     receivedContinued: { borderTopLeftRadius: JOINED_RADIUS },
     text: { justifyContent: 'center', paddingHorizontal: SPACING.m, paddingVertical: SPACING.s },
     attachment: { width: 272, padding: SPACING.xs },
+    card: { padding: 2, borderWidth: 2 },
     attachmentText: { justifyContent: 'center', paddingHorizontal: SPACING.s, paddingVertical: SPACING.xs },
 });

@@ -30,7 +30,7 @@ export default function MessagePhoto({ content, attribution, onView, onLongPress
         return (
             <Touchable
                 onPress={onLongPress}
-                style={[styles.frame, styles.placeholder, { backgroundColor: colors.background }]}
+                style={[styles.frame, styles.placeholder, { backgroundColor: colors.border }]}
             >
                 <Icon source='image-outline' color={colors.muted} size={32} />
                 <AppText variant='label' color='muted' isCentered>

@@ -12,7 +12,7 @@ import { useOwnPosition } from '@hooks/useOwnPosition';
 import { usePlacemark } from '@hooks/usePlacemarks';
 import { useShowOnMap } from '@hooks/useShowOnMap';
 import { formatDistance, getDistanceM } from '@util/geo';
-import { RADII, SPACING } from '@util/theme';
+import { SPACING } from '@util/theme';
 
 interface MessagePlacemarkProps {
     placemarkId: string | null;
@@ -31,11 +31,10 @@ export default function MessagePlacemark({
     const placemark = usePlacemark(placemarkId);
     const ownPosition = useOwnPosition();
     const showOnMap = useShowOnMap();
-    const cardStyle = [styles.card, { backgroundColor: colors.background }];
 
     if (!placemark) {
         return (
-            <Touchable onPress={onLongPress} style={cardStyle}>
+            <Touchable onPress={onLongPress} style={styles.card}>
                 <IconTile icon='eye-off-outline' tone='neutral' />
                 <AppText variant='label' weight='medium' color='muted' style={styles.texts}>
                     Placemark not available
@@ -50,7 +49,7 @@ export default function MessagePlacemark({
             aria-label={`${attribution}: ${placemark.name}, ${details}. Show on map`}
             onPress={() => showOnMap({ kind: 'placemark', id: placemark.id }, [placemark])}
             onLongPress={onLongPress}
-            style={cardStyle}
+            style={styles.card}
         >
             <PlacemarkThumbnail placemark={placemark} size={60} />
             <View style={styles.texts}>
@@ -77,7 +76,6 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: SPACING.m,
         padding: SPACING.s,
-        borderRadius: RADII.card - SPACING.xs,
     },
     texts: { flex: 1 },
     link: { flexDirection: 'row', alignItems: 'center' },

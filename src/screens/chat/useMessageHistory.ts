@@ -5,17 +5,18 @@ import { useStore } from 'zustand';
 
 import { describeError } from '@api/errors';
 import type { Message } from '@api/schema';
+import type { LoadState } from '@hooks/useCollection';
 import { useServices } from '@hooks/useServices';
 import type { UnreadBoundary } from '@services/chat/activeConversation';
 import { NO_MESSAGES } from '@services/chat/messageCache';
 
+type RequestState = Omit<LoadState, 'isLoaded'>;
+
 interface MessageHistoryView {
     messages: Message[];
     unreadBoundary?: UnreadBoundary;
-    /** Why the latest request failed. */
-    errorText?: string;
-    loadNewMessages(): Promise<void>;
-    loadOlderMessages(): Promise<void>;
+    newMessagesState: RequestState;
+    olderMessagesState: RequestState;
 }
 
 /** Loads a conversation's messages while the screen is mounted, and marks them read while it is focused. */
@@ -25,16 +26,8 @@ export function useMessageHistory(conversationId: string | undefined): MessageHi
         conversationId ? chat.messages.getMessages(conversationId) : NO_MESSAGES,
     );
     const [unreadBoundary, setUnreadBoundary] = useState<UnreadBoundary>();
-    const [errorText, setErrorText] = useState<string>();
-
-    const runRequest = useCallback(
-        async (loadMessages: (id: string) => Promise<void>) => {
-            if (!conversationId) return;
-            setErrorText(undefined);
-            await loadMessages(conversationId).catch((error: unknown) => setErrorText(describeError(error)));
-        },
-        [conversationId],
-    );
+    const [newErrorText, requestNewMessages] = useRequest(conversationId);
+    const [olderErrorText, requestOlderMessages] = useRequest(conversationId);
 
     useEffect(
         () => (conversationId ? chat.messages.retainConversation(conversationId) : undefined),
@@ -46,16 +39,36 @@ export function useMessageHistory(conversationId: string | undefined): MessageHi
             if (!conversationId) return undefined;
             return chat.activateConversation(conversationId, (boundary) => {
                 setUnreadBoundary(boundary);
-                void runRequest((id) => chat.loadUnreadMessages(id, boundary.readSeq));
+                void requestNewMessages((id) => chat.loadUnreadMessages(id, boundary.readSeq));
             });
-        }, [chat, conversationId, runRequest]),
+        }, [chat, conversationId, requestNewMessages]),
     );
 
     return {
         messages,
         unreadBoundary,
-        errorText,
-        loadNewMessages: () => runRequest(chat.loadNewMessages),
-        loadOlderMessages: () => runRequest(chat.loadOlderMessages),
+        newMessagesState: { errorText: newErrorText, refreshData: () => requestNewMessages(chat.loadNewMessages) },
+        olderMessagesState: {
+            errorText: olderErrorText,
+            refreshData: () => requestOlderMessages(chat.loadOlderMessages),
+        },
     };
+}
+
+type RunRequest = (loadMessages: (conversationId: string) => Promise<void>) => Promise<void>;
+
+/** Returns why the latest request failed, and the function that runs one. */
+function useRequest(conversationId: string | undefined): [string | undefined, RunRequest] {
+    const [errorText, setErrorText] = useState<string>();
+
+    const runRequest = useCallback<RunRequest>(
+        async (loadMessages) => {
+            if (!conversationId) return;
+            setErrorText(undefined);
+            await loadMessages(conversationId).catch((error: unknown) => setErrorText(describeError(error)));
+        },
+        [conversationId],
+    );
+
+    return [errorText, runRequest];
 }
