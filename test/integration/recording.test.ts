@@ -97,7 +97,7 @@ test('when an admin ends the session, the phone stops recording and tells the dr
 
     await stopSession(anna, sessionId, new Date());
 
-    await waitUntil(() => expect(notices).toMatchObject([{ text: expect.stringContaining('An admin ended it') }]));
+    await waitUntil(() => expect(notices).toMatchObject([{ text: expect.stringContaining('An admin ended') }]));
     expect(getRecording(phone)).toBeNull();
 });
 

@@ -17,11 +17,11 @@ import { formatTrackDistance } from '@util/trackFormat';
 
 import MachineTotalRow from './MachineTotalRow';
 import MachineTracksSheet from './MachineTracksSheet';
+import StartDrivingButton from './StartDrivingButton';
 import TrackListStatus from './TrackListStatus';
 import { useShowTrack } from './useShowTrack';
 
-// Each height cuts a row, which shows that the list scrolls.
-const LIST_HEIGHTS = { compact: 110, expanded: 240 };
+const MAX_LIST_HEIGHTS = { compact: 124, expanded: 270 };
 
 /** Lists each machine's distance for the map's track filter. */
 export default function DayTotalsCard({ isCompact = false }: { isCompact?: boolean }): ReactElement {
@@ -31,7 +31,7 @@ export default function DayTotalsCard({ isCompact = false }: { isCompact?: boole
     const loadState = useLoadState(filter.mode === 'date' ? tracks.dateSessions : tracks.currentSessions);
     const sessions = useTrackSessions().filter(useFilterPredicate());
     const showTrack = useShowTrack();
-    const maxHeight = LIST_HEIGHTS[isCompact ? 'compact' : 'expanded'];
+    const maxHeight = MAX_LIST_HEIGHTS[isCompact ? 'compact' : 'expanded'];
     const [openMachineId, setOpenMachineId] = useState<string | null>(null);
 
     // Until a chosen date is loaded, the cached sessions that overlap it would give incomplete totals.
@@ -57,20 +57,23 @@ export default function DayTotalsCard({ isCompact = false }: { isCompact?: boole
                     </AppText>
                 )}
             </View>
-            {totals.length === 0 ? (
-                <TrackListStatus loadState={loadState} mode={filter.mode} />
-            ) : (
-                <ScrollView style={{ maxHeight }}>
-                    {totals.map((total, index) => (
-                        <MachineTotalRow
-                            key={total.machineId}
-                            total={total}
-                            hasSeparator={index < totals.length - 1}
-                            onPress={() => openMachine(total)}
-                        />
-                    ))}
-                </ScrollView>
+            {totals.length > 0 && loadState.errorText !== undefined && (
+                <AppText variant='label' color='warning' style={styles.warning}>
+                    Not up to date. Some tracks may be missing.
+                </AppText>
             )}
+            <ScrollView style={{ maxHeight }}>
+                {totals.length === 0 && <TrackListStatus loadState={loadState} mode={filter.mode} />}
+                {totals.map((total, index) => (
+                    <MachineTotalRow
+                        key={total.machineId}
+                        total={total}
+                        hasSeparator={index < totals.length - 1}
+                        onPress={() => openMachine(total)}
+                    />
+                ))}
+                {filter.mode !== 'date' && <StartDrivingButton style={styles.button} />}
+            </ScrollView>
             {openTotal && (
                 <MachineTracksSheet total={openTotal} dayText={dayText} onClose={() => setOpenMachineId(null)} />
             )}
@@ -80,6 +83,8 @@ export default function DayTotalsCard({ isCompact = false }: { isCompact?: boole
 
 const styles = StyleSheet.create({
     card: { gap: 0, paddingHorizontal: 0, paddingBottom: SPACING.xs },
+    warning: { paddingHorizontal: SPACING.l },
+    button: { marginHorizontal: SPACING.m, marginBottom: SPACING.s },
     header: {
         flexDirection: 'row',
         flexWrap: 'wrap',

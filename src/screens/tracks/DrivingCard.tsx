@@ -13,7 +13,7 @@ import { useLocationAccess } from '@hooks/useLocationAccess';
 import { useMachine } from '@hooks/useMachines';
 import { useActiveRecording } from '@hooks/useRecording';
 import { useServices } from '@hooks/useServices';
-import { getRecordedSession, type Recording } from '@services/recording/recording';
+import type { Recording } from '@services/recording/recording';
 import { SPACING } from '@util/theme';
 import { formatTime } from '@util/time';
 
@@ -58,9 +58,9 @@ export default function DrivingCard({ isCompact = false }: { isCompact?: boolean
                 </View>
                 <GpsQualityPill isCompact={isCompact} />
             </View>
-            {recording.status === 'conflict' && (
+            {recording.conflictText !== null && (
                 <AppText variant='label' color='warning'>
-                    Another session is in the way. Your track is sent when you stop.
+                    {recording.conflictText}. Your track is sent later.
                 </AppText>
             )}
             {access?.isBackgroundAllowed === false && (
@@ -68,15 +68,14 @@ export default function DrivingCard({ isCompact = false }: { isCompact?: boolean
                     Keep the app open. The screen stays on.
                 </AppText>
             )}
-            <DrivingFigures session={getRecordedSession(recording)} isCompact={isCompact} />
+            <DrivingFigures recording={recording} isCompact={isCompact} />
             <Button label='Stop' icon='stop' variant='danger' onPress={() => stop.runAction(recording.session.id)} />
         </FloatingCard>
     );
 }
 
-function RecordingStatus({ recording: { status, session } }: { recording: Recording }): ReactElement {
+function RecordingStatus({ recording: { isConfirmed, session } }: { recording: Recording }): ReactElement {
     const colors = useColors();
-    const isConfirmed = status === 'confirmed';
     return (
         <View style={styles.status}>
             {isConfirmed ? (

@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { millisecondsInSecond } from 'date-fns/constants';
 
-import type { TrackSession } from '@api/schema';
 import AppText from '@components/AppText';
 import { useColors } from '@hooks/useColors';
 import { useNowMs } from '@hooks/useNowMs';
+import { getLastActivityMs, getRecordedSession, type Recording } from '@services/recording/recording';
 import { SPACING } from '@util/theme';
 import { formatElapsedTime, formatKilometres } from '@util/trackFormat';
 
 interface DrivingFiguresProps {
-    session: TrackSession;
+    recording: Recording;
     /** Uses smaller figures without captions, for a short screen. */
     isCompact: boolean;
 }
@@ -20,9 +20,11 @@ interface DrivingFiguresProps {
 const MAX_DISPLAY_CHARACTERS = 12;
 
 /** The elapsed time and the distance, large enough to read from the driver's seat. */
-export default function DrivingFigures({ session, isCompact }: DrivingFiguresProps): ReactElement {
+export default function DrivingFigures({ recording, isCompact }: DrivingFiguresProps): ReactElement {
     const colors = useColors();
-    const elapsedText = formatElapsedTime(useNowMs(millisecondsInSecond) - Date.parse(session.startedAt));
+    const session = getRecordedSession(recording);
+    const nowMs = Math.max(useNowMs(millisecondsInSecond), getLastActivityMs(recording));
+    const elapsedText = formatElapsedTime(nowMs - Date.parse(session.startedAt));
     const distanceText = formatKilometres(session.distanceM);
     const isDisplaySize = !isCompact && elapsedText.length + distanceText.length <= MAX_DISPLAY_CHARACTERS;
 

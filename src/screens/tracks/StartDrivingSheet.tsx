@@ -1,5 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+// React Native's own ScrollView loses its gesture to the sheet on Android.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import AppText from '@components/AppText';
 import Button from '@components/Button';
@@ -19,6 +22,9 @@ import MachineRow from '../machines/MachineRow';
 import NoMachinesState from '../machines/NoMachinesState';
 import { useStartDriving } from './useStartDriving';
 
+// A long list scrolls by itself, so that Start stays in view.
+const LIST_HEIGHT_RATIO = 0.39;
+
 export default function StartDrivingSheet({ onClose }: { onClose(): void }): ReactElement {
     const { user } = useMe();
     const machines = useMachines().filter((machine) => !machine.archived);
@@ -26,6 +32,7 @@ export default function StartDrivingSheet({ onClose }: { onClose(): void }): Rea
     const sessions = useTrackSessions();
     const { isSharingOn } = useSharingStatus();
     const start = useStartDriving(onClose);
+    const { height: windowHeight } = useWindowDimensions();
     const [pickedId, setPickedId] = useState<string>();
 
     const findActiveSession = (id: string): TrackSessionView | undefined =>
@@ -52,21 +59,23 @@ export default function StartDrivingSheet({ onClose }: { onClose(): void }): Rea
         <Sheet onClose={onClose}>
             <SheetHeader title='Start driving' subtitle='Which machine are you on?' onClose={onClose} />
             <OfflineStrip text='You can start, and the track is sent later.' />
-            {/* A machine in use stays selectable, because its last driver's Stop may not have arrived yet. */}
-            {machines.map((machine) => (
-                <MachineRow
-                    key={machine.id}
-                    machine={machine}
-                    driverId={findActiveSession(machine.id)?.driverId}
-                    selection={{ role: 'radio', isSelected: machine.id === selectedId }}
-                    onPress={() => setPickedId(machine.id)}
-                />
-            ))}
+            <ScrollView role='radiogroup' aria-label='Machine' style={{ maxHeight: windowHeight * LIST_HEIGHT_RATIO }}>
+                {/* A machine in use stays selectable, because its last driver's Stop may not have arrived yet. */}
+                {machines.map((machine) => (
+                    <MachineRow
+                        key={machine.id}
+                        machine={machine}
+                        driverId={findActiveSession(machine.id)?.driverId}
+                        selection={{ role: 'radio', isSelected: machine.id === selectedId }}
+                        onPress={() => setPickedId(machine.id)}
+                    />
+                ))}
+            </ScrollView>
             <View style={styles.footer}>
                 <AppText variant='label' color='muted' isCentered>
                     {isSharingOn
                         ? 'Your team sees your track while you drive.'
-                        : 'Your track shows where you are, so Start also turns on “Share my location”.'}
+                        : 'Start also turns on location sharing.'}
                 </AppText>
                 <Button
                     label='Start'

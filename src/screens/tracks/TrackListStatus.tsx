@@ -6,11 +6,7 @@ import IconTile from '@components/IconTile';
 import ListRow from '@components/ListRow';
 import SkeletonRows from '@components/SkeletonRows';
 import type { LoadState } from '@hooks/useCollection';
-import { useIsRecording } from '@hooks/useRecording';
 import type { TrackFilter } from '@services/tracks/trackFilter';
-import { SPACING } from '@util/theme';
-
-import StartDrivingButton from './StartDrivingButton';
 
 const EMPTY_TEXTS: Record<TrackFilter['mode'], { title: string; subtitle?: string }> = {
     today: { title: 'No tracks yet today' },
@@ -27,15 +23,9 @@ interface TrackListStatusProps {
 
 /** The loading, failed and empty states of the list of totals. */
 export default function TrackListStatus({ loadState, mode }: TrackListStatusProps): ReactElement {
-    const isRecording = useIsRecording();
     if (loadState.isLoaded) {
         const tile = <IconTile icon={{ material: 'map-marker-path' }} />;
-        return (
-            <>
-                <ListRow {...EMPTY_TEXTS[mode]} leading={tile} hasSeparator={false} />
-                {mode !== 'date' && !isRecording && <StartDrivingButton style={styles.button} />}
-            </>
-        );
+        return <ListRow {...EMPTY_TEXTS[mode]} leading={tile} hasSeparator={false} />;
     }
     if (loadState.errorText === undefined) {
         return (
@@ -58,6 +48,5 @@ export default function TrackListStatus({ loadState, mode }: TrackListStatusProp
 }
 
 const styles = StyleSheet.create({
-    button: { marginHorizontal: SPACING.m, marginBottom: SPACING.s },
     skeleton: { height: SKELETON_ROW_HEIGHT },
 });

@@ -10,7 +10,7 @@ const SESSION = {
     driverId: 'tom',
     startedAt: '1970-01-01T00:00:00Z',
 };
-const EMPTY_RECORDING = createRecording(SESSION, 'confirmed', 0);
+const EMPTY_RECORDING = createRecording(SESSION, true, 0);
 
 /** Returns 11 points along 100 m of the meridian 10° E. Those at outlierIndexes lie far to the east. */
 function createPoints(...outlierIndexes: number[]) {

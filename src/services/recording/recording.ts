@@ -23,8 +23,10 @@ export type SessionIdentity = Pick<TrackSession, 'id' | 'farmId' | 'machineId' |
 export interface Recording {
     formatVersion: 1;
     session: SessionIdentity;
-    /** "conflict" means that the server refuses the session for as long as it is active. */
-    status: 'confirmed' | 'unconfirmed' | 'conflict';
+    /** Whether the server has stored the session. */
+    isConfirmed: boolean;
+    /** Why the server refuses the session for as long as it is active, as text for the driver. */
+    conflictText: string | null;
     /** Fixed at the start, so that a later correction of the offset cannot distort the time between two points. */
     clockOffsetMs: number;
     filter: FilterState;
@@ -41,15 +43,12 @@ export interface Recording {
 
 const INACTIVITY_TIMEOUT_MS = 2 * millisecondsInHour;
 
-export function createRecording(
-    session: SessionIdentity,
-    status: Recording['status'],
-    clockOffsetMs: number,
-): Recording {
+export function createRecording(session: SessionIdentity, isConfirmed: boolean, clockOffsetMs: number): Recording {
     return {
         formatVersion: 1,
         session,
-        status,
+        isConfirmed,
+        conflictText: null,
         clockOffsetMs,
         filter: INITIAL_FILTER_STATE,
         pointCount: 0,

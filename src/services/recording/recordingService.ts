@@ -108,19 +108,19 @@ export function createRecordingService(dependencies: Dependencies): RecordingSer
         const session = tracks.getSession(recording.session.id);
         if (session?.state === 'ended' && session.endReason !== 'inactivity') {
             await recorder.finishRecording(recording, clock.getNowMs());
-            const cause = session.endReason === 'admin' ? 'An admin ended it' : 'It was ended on another phone';
+            const cause = session.endReason === 'admin' ? 'An admin ended your session' : 'Your session was ended';
             await alertDriver(recording, 'Recording stopped', `${cause}. Your track up to then is saved.`);
-        } else if (session && recording.status !== 'confirmed') {
-            await repository.saveRecording({ ...recording, status: 'confirmed' });
+        } else if (session && !recording.isConfirmed) {
+            await repository.saveRecording({ ...recording, isConfirmed: true, conflictText: null });
         }
     }
 
     function handleStartConflict(sessionId: string, error: unknown): Promise<void> {
         return lockRecording(async (recording) => {
-            if (recording.session.id !== sessionId || recording.status === 'conflict') return;
-            await repository.saveRecording({ ...recording, status: 'conflict' });
-            const title = describeError(error, START_CONFLICT_TEXTS);
-            await alertDriver(recording, title, 'Recording goes on. Your track is sent when you stop.');
+            if (recording.session.id !== sessionId || recording.conflictText !== null) return;
+            const conflictText = describeError(error, START_CONFLICT_TEXTS);
+            await repository.saveRecording({ ...recording, conflictText });
+            await alertDriver(recording, conflictText, 'Recording goes on. Your track is sent when you stop.');
         });
     }
 
@@ -140,9 +140,7 @@ export function createRecordingService(dependencies: Dependencies): RecordingSer
         const clockOffsetMs = clock.getOffsetMs();
         const isConfirmed = await uploader.requestStart(session);
         if (!isConfirmed) await uploader.enqueueStart(session);
-        await repository.saveRecording(
-            createRecording(session, isConfirmed ? 'confirmed' : 'unconfirmed', clockOffsetMs),
-        );
+        await repository.saveRecording(createRecording(session, isConfirmed, clockOffsetMs));
     }
 
     bindDeviceSettings(repository.store, location, platform.device);
