@@ -5,7 +5,7 @@ import type { TrackSession } from '@api/schema';
 import type { Coordinates } from '@util/geo';
 
 import type { ApiUser } from '../apiUser';
-import { sampleRoute } from '../simulatedRoute';
+import { convertToCoordinates, sampleRoute } from '../simulatedRoute';
 import demoData from './assets/farm.json';
 
 export const SIMULATION_STEP_MS = 3000;
@@ -20,12 +20,8 @@ export interface DemoDrive {
     getPosition(step: number): Coordinates;
 }
 
-export function convertPosition([lat = 0, lng = 0]: number[]): Coordinates {
-    return { lat, lng };
-}
-
 function createDrive(route: number[][], speedMps: number): DemoDrive {
-    const positions = sampleRoute(route.map(convertPosition), (speedMps * SIMULATION_STEP_MS) / 1000);
+    const positions = sampleRoute(route.map(convertToCoordinates), (speedMps * SIMULATION_STEP_MS) / 1000);
     const roundTrip = [...positions, ...positions.slice(1, -1).reverse()];
     return {
         speedMps,

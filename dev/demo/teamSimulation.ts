@@ -5,8 +5,9 @@ import { readResponse } from '@api/httpClient';
 import type { Coordinates } from '@util/geo';
 
 import type { ApiUser } from '../apiUser';
+import { convertToCoordinates } from '../simulatedRoute';
 import demoData from './assets/farm.json';
-import { convertPosition, DEMO_DRIVES } from './demoDrive';
+import { DEMO_DRIVES } from './demoDrive';
 import type { DemoFarm } from './demoPeople';
 import { seedFinishedTracks } from './seedFinishedTracks';
 import { createSimulatedDriver, type DriverPlan } from './simulatedDriver';
@@ -36,7 +37,7 @@ function createDrivingWorker(demoFarm: DemoFarm, plan: DriverPlan): SimulatedWor
 }
 
 function createStationaryWorker(apiUser: ApiUser, position: number[], fixAgeMinutes: number): SimulatedWorker {
-    return { apiUser, speedMps: 0, fixAgeMinutes, advancePosition: async () => convertPosition(position) };
+    return { apiUser, speedMps: 0, fixAgeMinutes, advancePosition: async () => convertToCoordinates(position) };
 }
 
 /** The demo's user can remove a worker from the farm, or sign in as one and take over the sharing. */

@@ -112,5 +112,6 @@ test('driving without background permission', async ({ openPhone }) => {
     const device = { isBackgroundLocationAllowed: false, accuracyM: 28 };
     const page = await openPhone((await createDemoFarm()).anna, { device });
     await pressStart(page, 'Grain trailer');
+    await expect(getButton(page, 'Close')).toBeHidden();
     await captureWithText(page, 'The screen stays on', 'driving-foreground-only');
 });

@@ -6,6 +6,7 @@ import { getDistanceM } from '@util/geo';
 
 import { createTeamWithTractor } from './machines';
 import { type Phone, startPhone, waitForSynchronization } from './phone';
+import { waitUntil } from './waitUntil';
 
 const ORIGIN = { lat: 52, lng: 10 };
 const SPEED_MPS = 10;
@@ -26,6 +27,7 @@ export async function startDriving({ isOnline = true } = {}) {
     const phone = await startSharingPhone(team.tom);
     phone.platform.network.setOnline(isOnline);
     await phone.recording.startRecording(team.tractor.id);
+    await waitUntil(() => expect(phone.platform.location.store.getState().trackingMode).toBe('recording'));
     return { ...team, phone, sessionId: getRecording(phone)!.session.id };
 }
 

@@ -15,11 +15,12 @@ import ColorPicker from '@components/ColorPicker';
 import FieldLabel from '@components/FieldLabel';
 import FormScrollView from '@components/FormScrollView';
 import FormTextField from '@components/FormTextField';
-import { MACHINE_COLORS } from '@components/machineKinds';
+import { MACHINE_COLORS, MACHINE_KINDS } from '@components/machineKinds';
 import MachineTile from '@components/MachineTile';
 import OfflineStrip from '@components/OfflineStrip';
 import Screen from '@components/Screen';
 import StackHeader from '@components/StackHeader';
+import TilePicker from '@components/TilePicker';
 import { useAction } from '@hooks/useAction';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { useMachines } from '@hooks/useMachines';
@@ -28,7 +29,8 @@ import type { MachineFields } from '@services/machines/machineService';
 import { FIXED_COLORS, SPACING } from '@util/theme';
 
 import MachineActions from './MachineActions';
-import MachineKindPicker from './MachineKindPicker';
+
+const KIND_OPTIONS = (Object.keys(MACHINE_KINDS) as MachineKind[]).map((value) => ({ value, ...MACHINE_KINDS[value] }));
 
 const FORM_SCHEMA = z.object({
     name: createTextSchema('MachineName', 'Give the machine a name'),
@@ -86,7 +88,12 @@ export default function MachineEditorScreen({ route }: StaticScreenProps<{ machi
                 />
                 <View style={styles.field}>
                     <FieldLabel label='Kind' />
-                    <MachineKindPicker selectedKind={kind.value} onSelect={kind.onChange} />
+                    <TilePicker
+                        label='Kind'
+                        options={KIND_OPTIONS}
+                        selectedValue={kind.value}
+                        onSelect={kind.onChange}
+                    />
                 </View>
                 <View style={styles.field}>
                     <FieldLabel label='Colour' hint='For its tracks on the map' />

@@ -31,7 +31,7 @@ export default function MachineTotalRow({ total, ...rowProps }: MachineTotalRowP
         <ListRow
             title={machine?.name ?? 'Machine'}
             subtitle={
-                <AppText variant='label' color={activeSession ? 'primary' : 'muted'} numberOfLines={1}>
+                <AppText variant='label' color={activeSession ? 'primary' : 'muted'} numberOfLines={2}>
                     {describeSessions()}
                 </AppText>
             }

@@ -29,10 +29,8 @@ interface Dependencies extends CoreServices {
     tracks: TrackService;
 }
 
-const ALERT_DURATION_MS = 10_000;
-
 export function createRecordingService(dependencies: Dependencies): RecordingService {
-    const { clock, lifecycle, location, notices, notifications, platform, profile, tracks } = dependencies;
+    const { clock, lifecycle, location, notifications, platform, profile, tracks } = dependencies;
     const repository = createRecordingRepository(platform.storage);
     const uploader = createSessionUploader({
         ...dependencies,
@@ -53,12 +51,8 @@ export function createRecordingService(dependencies: Dependencies): RecordingSer
         });
     }
 
-    async function alertDriver({ session }: Recording, title: string, text: string): Promise<void> {
-        if (platform.device.isInForeground()) {
-            notices.showNotice({ kind: 'info', title, text, durationMs: ALERT_DURATION_MS });
-        } else {
-            await notifications.showNotification({ id: session.id, title, body: text });
-        }
+    function alertDriver(title: string, text: string): Promise<void> {
+        return notifications.alertUser({ kind: 'info', title, text });
     }
 
     async function finishRecording(recording: Recording, endedAtMs: number): Promise<void> {
@@ -73,12 +67,12 @@ export function createRecordingService(dependencies: Dependencies): RecordingSer
 
     async function finishInactive(recording: Recording): Promise<void> {
         await finishRecording(recording, getLastActivityMs(recording));
-        await alertDriver(recording, 'Recording stopped', 'There was no position for 2 hours. Your track is saved.');
+        await alertDriver('Recording stopped', 'There was no position for 2 hours. Your track is saved.');
     }
 
     async function finishWithoutSharing(recording: Recording): Promise<void> {
         await finishNow(recording);
-        await alertDriver(recording, 'Recording stopped', 'Location sharing is off. Your track is saved.');
+        await alertDriver('Recording stopped', 'Location sharing is off. Your track is saved.');
     }
 
     async function recordReadings(recording: Recording, readings: LocationReading[]): Promise<void> {
@@ -91,7 +85,7 @@ export function createRecordingService(dependencies: Dependencies): RecordingSer
             if (isStorageFailing) return;
             isStorageFailing = true;
             console.warn('Track points were not stored', error);
-            await alertDriver(recording, 'Your track is not being saved', 'Free some storage space on this phone.');
+            await alertDriver('Your track is not being saved', 'Free some storage space on this phone.');
         }
     }
 
@@ -109,7 +103,7 @@ export function createRecordingService(dependencies: Dependencies): RecordingSer
         if (session?.state === 'ended' && session.endReason !== 'inactivity') {
             await recorder.finishRecording(recording, clock.getNowMs());
             const cause = session.endReason === 'admin' ? 'An admin ended your session' : 'Your session was ended';
-            await alertDriver(recording, 'Recording stopped', `${cause}. Your track up to then is saved.`);
+            await alertDriver('Recording stopped', `${cause}. Your track up to then is saved.`);
         } else if (session && !recording.isConfirmed) {
             await repository.saveRecording({ ...recording, isConfirmed: true, conflictText: null });
         }
@@ -120,7 +114,7 @@ export function createRecordingService(dependencies: Dependencies): RecordingSer
             if (recording.session.id !== sessionId || recording.conflictText !== null) return;
             const conflictText = describeError(error, START_CONFLICT_TEXTS);
             await repository.saveRecording({ ...recording, conflictText });
-            await alertDriver(recording, conflictText, 'Recording goes on. Your track is sent when you stop.');
+            await alertDriver(conflictText, 'Recording goes on. Your track is sent when you stop.');
         });
     }
 
