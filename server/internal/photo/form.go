@@ -6,6 +6,7 @@ import (
 	"io"
 	"io/fs"
 	"mime/multipart"
+	"net/http"
 	"os"
 	"strings"
 
@@ -19,14 +20,13 @@ const (
 	maxFileBytes  = 10_000_000
 	maxFieldBytes = 100
 	maxPartCount  = 16
-	// maxDiscardedBytes is how much of a refused file is still read, so that the client receives the response.
-	maxDiscardedBytes = 3 * maxFileBytes
 )
 
 // receiveForm streams the part "file" to uploadPath and returns a photo with the values of the other parts.
 func receiveForm(ctx context.Context, form *multipart.Reader, uploadPath string) (api.Photo, error) {
 	fields, err := readParts(form, uploadPath)
 	_, isStorageError := errors.AsType[*fs.PathError](err)
+	sizeError, exceedsBodyLimit := errors.AsType[*http.MaxBytesError](err)
 	switch {
 	case ctx.Err() != nil:
 		// net/http cancels ctx when a read from the connection fails. A client retries a 5xx, but not a 4xx.
@@ -35,6 +35,8 @@ func receiveForm(ctx context.Context, form *multipart.Reader, uploadPath string)
 		return parseFields(fields)
 	case isRefusal(err):
 		return api.Photo{}, err
+	case exceedsBodyLimit:
+		return api.Photo{}, apperror.NewPayloadTooLarge("request body exceeds %d bytes", sizeError.Limit)
 	case isStorageError:
 		return api.Photo{}, reportStorageFailure(ctx, err)
 	default:
@@ -56,7 +58,8 @@ func readParts(form *multipart.Reader, uploadPath string) (map[string]string, er
 		var text []byte
 		if part.FormName() == "file" {
 			err = receiveFile(part, uploadPath)
-			_, _ = io.CopyN(io.Discard, part, maxDiscardedBytes) // Bytes remain only if err is set.
+			// The rest of a refused file is read, up to the router's body limit, so that the client gets the response.
+			_, _ = io.Copy(io.Discard, part)
 		} else {
 			text, err = io.ReadAll(io.LimitReader(part, maxFieldBytes))
 		}

@@ -98,6 +98,15 @@ func TestOversizedFileIsRefusedAndLeavesNoFile(t *testing.T) {
 	assert.Zero(t, f.countFiles())
 }
 
+func TestTextPartAboveBodyLimitIsRefused(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+
+	response := f.Owner.SendPhotoForm(PhotoForm{ID: strings.Repeat("0", 40<<20)})
+
+	response.RequireError(t, http.StatusRequestEntityTooLarge, "payload_too_large")
+}
+
 func TestJSONBodyIsRefused(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
