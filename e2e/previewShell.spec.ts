@@ -15,3 +15,14 @@ test("the preview's panel controls the framed app, also after a restart", async 
 
     await expect(app.getByText('Location access is off')).toBeVisible();
 });
+
+test("the preview's panel moves the phone along a demo route", async ({ openPhone }) => {
+    const page = await openPhone();
+    await openPreviewShell(page);
+    const latitudes = new Set();
+    const getLatitude = () => page.evaluate(() => window.headland.deviceStore.getState().position?.lat);
+
+    await getButton(page, 'Haul').click();
+
+    await expect.poll(async () => latitudes.add(await getLatitude()).size).toBeGreaterThan(2);
+});

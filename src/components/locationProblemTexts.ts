@@ -12,7 +12,7 @@ export const LOCATION_PROBLEM_TEXTS: Record<LocationProblem, { icon: IconSource;
     permissionDenied: {
         icon: { material: 'map-marker-off' },
         title: 'Location access is off',
-        text: 'Allow it to see and share your position.',
+        text: 'Allow it to use your position.',
     },
     permissionExpired: {
         icon: { material: 'map-marker-off' },
