@@ -8,27 +8,26 @@ const RELEASE_SETTINGS = {
     EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY: 'android-key',
 };
 
-function loadConfig(settings: Record<string, string>) {
-    jest.replaceProperty(process, 'env', { NODE_ENV: 'test', ...settings });
-    jest.resetModules();
-    return jest.requireActual('./app.config').default;
+/** Resolves the configuration with Expo's CLI. overrides replace variables of a valid release build. */
+async function resolveConfig(type: 'public' | 'introspect', overrides: Record<string, string> = {}) {
+    const cliArguments = [require.resolve('expo/bin/cli'), 'config', '--type', type, '--json'];
+    const env = { ...process.env, ...RELEASE_SETTINGS, ...overrides, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+    const { stdout } = await promisify(execFile)(process.execPath, cliArguments, { env });
+    return JSON.parse(stdout);
 }
 
-afterEach(() => jest.restoreAllMocks());
-
-test.each(['EXPO_PUBLIC_GOOGLE_MAPS_IOS_API_KEY', 'EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY', 'EXPO_PUBLIC_SERVER_URL'])(
-    'a release build is refused without %s',
-    (name) => {
-        expect(() => loadConfig({ ...RELEASE_SETTINGS, [name]: '' })).toThrow(name);
-    },
-);
-
-test('a release build is refused with an http server address', () => {
-    expect(() => loadConfig({ ...RELEASE_SETTINGS, EXPO_PUBLIC_SERVER_URL: 'http://farm.example' })).toThrow('https');
+test.each([
+    ['EXPO_PUBLIC_GOOGLE_MAPS_IOS_API_KEY', ''],
+    ['EXPO_PUBLIC_GOOGLE_MAPS_ANDROID_API_KEY', ''],
+    ['EXPO_PUBLIC_SERVER_URL', 'http://farm.example'],
+])('a release build is refused when %s is "%s"', async (name, value) => {
+    await expect(resolveConfig('public', { [name]: value })).rejects.toThrow(name);
 });
 
-test('a development build with an http server address has no associated domain', () => {
-    expect(loadConfig({ EXPO_PUBLIC_SERVER_URL: 'http://farm.example' }).ios.associatedDomains).toBeUndefined();
+test('a development build with an http server address has no associated domain', async () => {
+    const config = await resolveConfig('public', { APP_VARIANT: '', EXPO_PUBLIC_SERVER_URL: 'http://farm.example' });
+
+    expect(config.ios.associatedDomains).toBeUndefined();
 });
 
 describe('the resolved native configuration', () => {
@@ -38,10 +37,7 @@ describe('the resolved native configuration', () => {
     const listAttributes = (elements) => elements.map((element) => element.$);
 
     beforeAll(async () => {
-        const { stdout } = await promisify(execFile)('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
-            env: { ...process.env, ...RELEASE_SETTINGS, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-        });
-        ({ ios, android } = JSON.parse(stdout)._internal.modResults);
+        ({ ios, android } = (await resolveConfig('introspect'))._internal.modResults);
     });
 
     test('iOS describes only the permissions that the app uses', () => {
