@@ -162,7 +162,7 @@ test('choosing a placemark for a friend', async ({ openPhone }) => {
     await getButton(page, 'Send a placemark').click();
     await captureScreen(page, 'placemark-picker');
 
-    await getPlacemarkRow(page, 'Long Acre gate').click();
+    await page.getByRole('radio', { name: 'Long Acre gate' }).click();
     await expect(getText(page, 'Share with Dana?')).toBeVisible();
     await captureScreen(page, 'placemark-share');
 });
