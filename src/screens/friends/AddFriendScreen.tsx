@@ -62,12 +62,13 @@ export default function AddFriendScreen({ route }: StaticScreenProps<{ farmId: s
             <OfflineStrip text='You can’t add a friend right now.' />
             <FormScrollView>
                 <AppText color='muted'>
-                    Ask the service provider for their 8-character code. They find it in Headland under More, Friends.
+                    Ask the service provider for their code. They find it in Headland under More, Friends.
                 </AppText>
                 <FormTextField
                     control={control}
                     name='friendCode'
                     label='Friend code'
+                    hint='8 characters'
                     placeholder='XXXX XXXX'
                     autoFocus
                     autoCapitalize='characters'

@@ -56,7 +56,8 @@ export default function PlacemarkList(): ReactElement {
                 key={category}
                 data={placemarks}
                 renderItem={renderRow}
-                windowSize={5}
+                keyExtractor={getRowKey}
+                windowSize={3}
                 keyboardShouldPersistTaps='handled'
                 style={styles.list}
                 contentContainerStyle={styles.content}
@@ -88,6 +89,11 @@ export default function PlacemarkList(): ReactElement {
             />
         </>
     );
+}
+
+/** Rows are keyed by index, so that a new order updates the mounted rows and does not mount others. */
+function getRowKey(_placemark: LocalPlacemark, index: number): string {
+    return String(index);
 }
 
 function getCategoryOptions(colors: Colors): ChipOption<Category>[] {

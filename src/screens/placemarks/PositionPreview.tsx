@@ -15,7 +15,7 @@ interface PositionPreviewProps {
     style: StyleProp<ViewStyle>;
 }
 
-const PREVIEW_ZOOM = 15.5;
+const PREVIEW_ZOOM = 16;
 
 /** A small, non-interactive map that is centered on position. */
 export default function PositionPreview({ type, position: { lat, lng }, style }: PositionPreviewProps): ReactElement {

@@ -1,5 +1,4 @@
-import { hasErrorCode } from '@api/errors';
-import { readResponse } from '@api/httpClient';
+import { readDeletionResponse, readResponse } from '@api/httpClient';
 import type { Friendship } from '@api/schema';
 
 import type { CoreServices } from '../core/coreServices';
@@ -38,11 +37,7 @@ export function createFriendService(core: CoreServices): FriendService {
             );
         },
         async endFriendship(id) {
-            try {
-                await readResponse(api.DELETE('/friendships/{id}', { params: { path: { id } } }));
-            } catch (error) {
-                if (!hasErrorCode(error, 'not_found')) throw error;
-            }
+            await readDeletionResponse(api.DELETE('/friendships/{id}', { params: { path: { id } } }));
             friendships.removeRecord(id);
         },
     };

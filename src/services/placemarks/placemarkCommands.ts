@@ -1,5 +1,5 @@
 import { type ErrorTexts, hasErrorCode } from '@api/errors';
-import { readResponse } from '@api/httpClient';
+import { readDeletionResponse, readResponse } from '@api/httpClient';
 import type { Placemark, PlacemarkUpdate } from '@api/schema';
 
 import type { CoreServices } from '../core/coreServices';
@@ -76,11 +76,7 @@ export function definePlacemarkCommands(
     }
 
     async function sendDeletion({ id }: PlacemarkReference): Promise<void> {
-        try {
-            await readResponse(api.DELETE('/placemarks/{id}', { params: { path: { id } } }));
-        } catch (error) {
-            if (!hasErrorCode(error, 'not_found')) throw error;
-        }
+        await readDeletionResponse(api.DELETE('/placemarks/{id}', { params: { path: { id } } }));
         collection.removeRecord(id);
     }
 
