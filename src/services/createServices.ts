@@ -48,7 +48,7 @@ export function createServices(platform: AppPlatform): Services {
     const tracks = createTrackService(core);
     const notifications = createNotificationService({ ...core, runtime });
     const location = createLocationService({ ...core, runtime, team, notifications });
-    const placemarks = createPlacemarkService({ ...core, photos });
+    const placemarks = createPlacemarkService({ ...core, photos, notifications });
     return {
         ...core,
         runtime,

@@ -87,6 +87,19 @@ test("an offline edit wins over a teammate's earlier edit, with a notice", async
     expect(notices).toMatchObject([{ title: 'Someone else also changed “Later name”' }]);
 });
 
+test('a conflict that is found in the background is shown as a notification', async () => {
+    const { anna, placemark, phone } = await startOfflinePhone();
+    await renamePlacemark(anna, placemark.id, 'Earlier name', Date.now() - HOUR_MS);
+    await phone.placemarks.editPlacemark(placemark, { ...placemark, name: 'Later name' });
+    await phone.platform.device.setForeground(false);
+
+    await reconnectPhone(phone);
+
+    expect(phone.platform.notifier.state.shownNotifications).toMatchObject([
+        { title: 'Someone else also changed “Later name”' },
+    ]);
+});
+
 test("a user's own offline edits do not conflict with each other", async () => {
     const { anna, phone, notices } = await startOfflinePhone();
     const id = randomUUID();

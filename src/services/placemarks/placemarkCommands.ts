@@ -3,6 +3,7 @@ import { readDeletionResponse, readResponse } from '@api/httpClient';
 import type { Placemark, PlacemarkUpdate } from '@api/schema';
 
 import type { CoreServices } from '../core/coreServices';
+import type { NotificationService } from '../notifications/notificationService';
 import type { Command } from '../outbox/command';
 import type { CachedCollection } from '../sync/cachedCollection';
 
@@ -23,8 +24,6 @@ export interface PlacemarkCommands {
     delete: Command<PlacemarkReference>;
 }
 
-const LOST_EDIT_NOTICE_MS = 15_000;
-
 const ERROR_TEXTS: ErrorTexts = {
     not_found: 'This placemark was deleted',
     forbidden: 'Only an admin or the person who added this placemark can do this',
@@ -35,10 +34,10 @@ function joinTexts(name: string, note: string | undefined): string {
 }
 
 export function definePlacemarkCommands(
-    core: CoreServices,
+    core: CoreServices & { notifications: NotificationService },
     collection: CachedCollection<Placemark>,
 ): PlacemarkCommands {
-    const { api, notices, outbox, platform } = core;
+    const { api, notifications, outbox, platform } = core;
 
     async function sendCreation(placemark: Placemark): Promise<void> {
         const { id, farmId, type, name, note, lat, lng, visibility, sharedFriendIds, updatedAt } = placemark;
@@ -56,7 +55,7 @@ export function definePlacemarkCommands(
             );
             collection.putRecord(placemark);
             if (!overwroteChange) return;
-            notices.showNotice({
+            await notifications.alertUser({
                 kind: 'info',
                 title: `Someone else also changed “${name}”`,
                 text: 'Your edit was later, so it was kept.',
@@ -65,12 +64,11 @@ export function definePlacemarkCommands(
             if (!hasErrorCode(error, 'edit_conflict')) throw error;
             collection.putRecord(await readResponse(api.GET('/placemarks/{id}', { params })));
             const typedText = joinTexts(name, update.note);
-            notices.showNotice({
+            await notifications.alertUser({
                 kind: 'error',
                 title: `Your edit of “${name}” was not saved`,
                 text: 'Someone else changed it later, so their version was kept.',
                 action: { label: 'Copy mine', onPress: () => void platform.device.copyText(typedText) },
-                durationMs: LOST_EDIT_NOTICE_MS,
             });
         }
     }

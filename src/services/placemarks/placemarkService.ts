@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Placemark } from '@api/schema';
 
 import type { CoreServices } from '../core/coreServices';
+import type { NotificationService } from '../notifications/notificationService';
 import type { PhotoService } from '../photos/photoService';
 import { type CachedCollection, createCachedCollection } from '../sync/cachedCollection';
 import { getChangedFields } from './changedFields';
@@ -27,7 +28,12 @@ export interface PlacemarkService {
     deletePlacemark(placemark: Placemark): Promise<void>;
 }
 
-export function createPlacemarkService(core: CoreServices & { photos: PhotoService }): PlacemarkService {
+interface Dependencies extends CoreServices {
+    notifications: NotificationService;
+    photos: PhotoService;
+}
+
+export function createPlacemarkService(core: Dependencies): PlacemarkService {
     const { api, clock, outbox, profile, socket } = core;
     const collection = createCachedCollection<Placemark>(core, {
         name: 'placemarks',
