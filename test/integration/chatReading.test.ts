@@ -1,5 +1,5 @@
 import { signInByEmail } from '@dev/apiUser';
-import { openDirectConversation, postMessage } from '@dev/chat';
+import { markRead, openDirectConversation, postMessage } from '@dev/chat';
 import { createTeam } from '@test/support/accounts';
 import { fetchUnreadCount, getConversation, getShownUnreadCount, postNumberedMessages } from '@test/support/chat';
 import { type Phone, restartApp, startPhone, waitForSynchronization } from '@test/support/phone';
@@ -85,4 +85,15 @@ test('messages notify, except in the open conversation', async () => {
     await waitUntil(() =>
         expect(phone.platform.notifier.state.shownNotifications).toMatchObject([{ body: 'In another conversation' }]),
     );
+});
+
+test('reading a message on another phone dismisses its notification', async () => {
+    const { anna, tom, farm } = await createTeam();
+    const { platform } = await startPhone(tom);
+    const message = await postMessage(anna, farm.id, { text: 'Hello' });
+    await waitUntil(() => expect(platform.notifier.state.shownNotifications).toHaveLength(1));
+
+    await markRead(tom, message);
+
+    await waitUntil(() => expect(platform.notifier.state.shownNotifications).toEqual([]));
 });

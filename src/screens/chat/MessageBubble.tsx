@@ -39,14 +39,11 @@ export default function MessageBubble({
     const selectMessage = (): void => onSelectMessage(content.id);
     const attribution = `${isOwn ? 'You' : (sender?.displayName ?? FORMER_MEMBER_NAME)}, ${formatTime(content.createdAt)}`;
     const ownColor = deliveryState === 'failed' ? colors.dangerSoft : colors.primarySoft;
-    const bubbleStyle = isOwn
-        ? [styles.bubble, styles.own, !startsGroup && styles.ownContinued, { backgroundColor: ownColor }]
-        : [
-              styles.bubble,
-              styles.received,
-              !startsGroup && styles.receivedContinued,
-              { backgroundColor: colors.subtle },
-          ];
+    const cornerStyle = isOwn
+        ? [styles.own, !startsGroup && styles.ownContinued]
+        : [styles.received, !startsGroup && styles.receivedContinued];
+    const backgroundColor = isOwn ? ownColor : colors.subtle;
+    const bubbleStyle = [styles.bubble, { backgroundColor }, content.kind !== 'photo' && cornerStyle];
     const senderLine = showsSender && startsGroup && <SenderLine sender={sender} createdAt={content.createdAt} />;
     const textControlProps = {
         'aria-label': `${attribution}: ${content.text}`,

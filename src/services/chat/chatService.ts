@@ -30,7 +30,7 @@ interface Dependencies extends CoreServices {
 }
 
 export function createChatService(dependencies: Dependencies): ChatService {
-    const { api, cache, photos, socket } = dependencies;
+    const { api, cache, notifications, photos, socket, sync } = dependencies;
     const conversations = createConversationList(dependencies);
     const readMarkers = createReadMarkers(dependencies, conversations);
     const messageCache = createMessageCache(cache);
@@ -52,6 +52,13 @@ export function createChatService(dependencies: Dependencies): ChatService {
     photos.addChangeListener(async ({ ownerType, ownerId, photo }) => {
         if (ownerType === 'message') storePhoto({ id: ownerId, photo });
     });
+    // A notification can arrive after its message was read, on this phone or on another.
+    notifications.addSuppressionRule(
+        ({ conversationId, messageSeq }) =>
+            conversationId !== undefined && Number(messageSeq) <= readMarkers.getReadSeq(conversationId),
+    );
+    socket.addEventListener('conversation:read', notifications.dismissSuppressedNotifications);
+    sync.addFetcher('conversations', notifications.dismissSuppressedNotifications);
 
     return {
         ...createMessageHistory(dependencies, conversations, messageCache),
