@@ -4,7 +4,7 @@ import { createPlacemark } from '@dev/placemarks';
 import { createTeam } from '@test/support/accounts';
 import { shareFix } from '@test/support/fixes';
 
-import { getButton, getText, test } from './support/fixtures';
+import { createDemoFarm, getButton, getText, test } from './support/fixtures';
 import { getMap, getMarkerPosition, getMemberMarker, getTeamCardMember, longPressMap } from './support/map';
 import { getSharingSwitch } from './support/sharing';
 
@@ -25,6 +25,12 @@ test("a tap on a marker shows the member's distance, speed and accuracy", async 
     for (const text of [/^Updated /, 'North-east of you', '530 m', '6 km/h', '±4 m']) {
         await expect(getText(page, text)).toBeVisible();
     }
+});
+
+test("a driver's marker names the machine", async ({ openPhone }) => {
+    const page = await openPhone((await createDemoFarm()).anna);
+
+    await expect(getMemberMarker(page, 'Tom Keller')).toHaveAccessibleName(/driving Combine/);
 });
 
 test('Chat on the member sheet opens the conversation with that member', async ({ openPhone }) => {

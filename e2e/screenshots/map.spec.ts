@@ -157,6 +157,7 @@ test('service provider', async ({ openPhone }) => {
 
 test('service provider without placemarks', async ({ openPhone }) => {
     const page = await openPhone(await createUser('Rob Fischer'));
+    await page.evaluate(() => window.headland.services.farm.continueAsProvider());
     await expect(getText(page, 'No shared placemarks')).toBeVisible();
     await captureScreen(page, 'map-provider-empty');
 });

@@ -1,10 +1,11 @@
 import { type ReactElement, type ReactNode, use, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackButton } from '@hooks/useBackButton';
 import { SPACING } from '@util/theme';
 
 import { SHEET_HANDLE_HEIGHT, SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
@@ -52,13 +53,7 @@ function OpenSheet({
         return () => modal?.dismiss();
     }, []);
 
-    useEffect(() => {
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            onClose();
-            return true;
-        });
-        return () => subscription.remove();
-    }, [onClose]);
+    useBackButton(onClose);
 
     function handleDismiss(): void {
         // The modal also reports the dismissal that follows unmounting, when the ref is already cleared.

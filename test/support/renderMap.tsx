@@ -80,6 +80,7 @@ export async function renderMap({
     });
     Object.assign(services.platform.map, adapter);
     await act(() => services.session.startSession({ token: 'token', user: me.user }));
+    if (!me.farm) await act(services.farm.continueAsProvider);
     await advanceTime(0);
     return services;
 }

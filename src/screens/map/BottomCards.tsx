@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useStore } from 'zustand';
 
+import { useBackButton } from '@hooks/useBackButton';
 import { useSelectedMapItemId } from '@hooks/useMap';
 import { useMe } from '@hooks/useMe';
 import { useIsRecording } from '@hooks/useRecording';
@@ -24,6 +25,7 @@ export default function BottomCards({ isCompact }: { isCompact: boolean }): Reac
     const isRecording = useIsRecording();
     const areTracksShown = useAreTracksShown();
     const followedMember = useMember(useStore(map.store, (state) => state.follow?.userId));
+    useBackButton(map.clearSelection, placemarkId !== null);
 
     if (placemarkId !== null) return <PlacemarkPreviewCard placemarkId={placemarkId} onClose={map.clearSelection} />;
     if (!farm) return <ProviderCard />;

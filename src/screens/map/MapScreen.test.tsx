@@ -1,4 +1,4 @@
-import { StatusBar } from 'react-native';
+import { BackHandler, StatusBar } from 'react-native';
 
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
@@ -178,6 +178,17 @@ describe('member sheet', () => {
         expect(screen.getByRole('heading', { name: 'Tom Keller' })).toBeOnTheScreen();
         expect(screen.queryAllByRole('adjustable')).toHaveLength(0);
     });
+});
+
+test.each([/^Tom Keller,/, /^Gate/])("Android's back button closes what %s opened", async (buttonName) => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    const { map } = await renderMap({ placemarks: [createPlacemark('Gate', FIELD)] });
+    await pressControl(buttonName);
+    expect(map.store.getState().selection).not.toBeNull();
+
+    act(() => void addBackListener.mock.lastCall?.[1]());
+
+    expect(map.store.getState().selection).toBeNull();
 });
 
 test('the map is shown while the team is still loading', async () => {
