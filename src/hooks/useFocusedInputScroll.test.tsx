@@ -9,13 +9,13 @@ function createMeasurableView(top: number, height: number) {
 }
 
 /** Opens the keyboard for an input of height 48 in a ScrollView that spans 100 to 400. Returns the scrollTo mock. */
-function openKeyboard({ inputTop }: { inputTop: number }) {
+function openKeyboard({ inputTop, isDescendant = true }: { inputTop: number; isDescendant?: boolean }) {
     const scrollTo = jest.fn();
     jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(createMeasurableView(inputTop, 48) as never);
     const { result } = renderHook(useFocusedInputScroll);
     result.current.ref.current = {
         scrollTo,
-        getNativeScrollRef: () => createMeasurableView(100, 300),
+        getNativeScrollRef: () => ({ ...createMeasurableView(100, 300), contains: () => isDescendant }),
     } as unknown as ScrollView;
     DeviceEventEmitter.emit('keyboardDidShow', {});
     return scrollTo;
@@ -23,6 +23,10 @@ function openKeyboard({ inputTop }: { inputTop: number }) {
 
 test('an input behind the keyboard is scrolled into view with room for its button', () => {
     expect(openKeyboard({ inputTop: 500 })).toHaveBeenCalledWith({ y: 232 });
+});
+
+test('an input of another screen causes no scroll', () => {
+    expect(openKeyboard({ inputTop: 500, isDescendant: false })).not.toHaveBeenCalled();
 });
 
 test('a visible input is not scrolled', () => {

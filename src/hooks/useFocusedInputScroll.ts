@@ -20,11 +20,14 @@ export function useFocusedInputScroll(): FocusedInputScrollProps {
     const revealFocusedInput = useCallback(() => {
         const scrollView = scrollViewRef.current;
         const input = Keyboard.isVisible() ? TextInput.State.currentlyFocusedInput() : null;
-        input?.measureInWindow((_inputX, inputTop, _inputWidth, inputHeight) => {
-            scrollView?.getNativeScrollRef()?.measureInWindow((_viewX, viewTop, _viewWidth, viewHeight) => {
+        const viewport = input && scrollView?.getNativeScrollRef();
+        // The focused input can belong to a screen that was pushed over this one.
+        if (!input || !viewport?.contains(input)) return;
+        input.measureInWindow((_inputX, inputTop, _inputWidth, inputHeight) => {
+            viewport.measureInWindow((_viewX, viewTop, _viewWidth, viewHeight) => {
                 const hiddenHeight = inputTop + inputHeight + MARGIN_BELOW_INPUT - (viewTop + viewHeight);
                 const distance = Math.min(hiddenHeight, inputTop - MARGIN_ABOVE_INPUT - viewTop);
-                if (distance > 0) scrollView.scrollTo({ y: scrollOffsetRef.current + distance });
+                if (distance > 0) scrollView?.scrollTo({ y: scrollOffsetRef.current + distance });
             });
         });
     }, []);

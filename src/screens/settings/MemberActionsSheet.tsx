@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { format } from 'date-fns/format';
-
 import type { Farm, Member } from '@api/schema';
 import Avatar from '@components/Avatar';
 import Sheet from '@components/Sheet';
@@ -11,6 +9,7 @@ import { useMe } from '@hooks/useMe';
 import { useOpenDirectChat } from '@hooks/useOpenDirectChat';
 import { useServices } from '@hooks/useServices';
 import { listMemberActions, type MemberAction } from '@services/farm/memberActions';
+import { formatDay } from '@util/time';
 
 import { describeMemberAction } from './memberActionTexts';
 import MenuRow from './MenuRow';
@@ -26,6 +25,7 @@ const ERROR_TEXTS = { not_found: 'This person is no longer a member' };
 
 export default function MemberActionsSheet(props: MemberActionsSheetProps): ReactElement {
     const { farm, member, onClose } = props;
+    const { clock } = useServices();
     const actions = listMemberActions(farm, useMe().membership, member);
     const openDirectChat = useOpenDirectChat();
     const roleLabel = member.userId === farm.ownerId ? 'Owner' : ROLE_LABELS[member.role];
@@ -40,7 +40,7 @@ export default function MemberActionsSheet(props: MemberActionsSheetProps): Reac
             <SheetHeader
                 leading={<Avatar person={member} size={56} />}
                 title={member.displayName}
-                subtitle={`${roleLabel} · joined ${format(member.joinedAt, 'd MMM yyyy')}`}
+                subtitle={`${roleLabel} · Joined: ${formatDay(member.joinedAt, clock.getNowMs())}`}
                 onClose={onClose}
             />
             <MenuRow icon='chatbubble' title='Chat' hasSeparator={false} onPress={openChat} />

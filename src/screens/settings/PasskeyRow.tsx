@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { format } from 'date-fns/format';
-
 import type { Passkey } from '@api/schema';
 import AppText from '@components/AppText';
 import IconButton from '@components/IconButton';
@@ -9,10 +7,11 @@ import IconTile from '@components/IconTile';
 import ListRow from '@components/ListRow';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useServices } from '@hooks/useServices';
+import { formatDay } from '@util/time';
 
 export default function PasskeyRow({ passkey }: { passkey: Passkey }): ReactElement {
     const { id, name, isSynced, createdAt, lastUsedAt } = passkey;
-    const { passkeys } = useServices();
+    const { passkeys, clock } = useServices();
     const removal = useConfirmedAction(
         {
             icon: 'trash-outline',
@@ -33,7 +32,7 @@ export default function PasskeyRow({ passkey }: { passkey: Passkey }): ReactElem
                         {isSynced ? 'Synced to your other devices' : 'Only on that device'}
                     </AppText>
                     <AppText variant='label' color='muted'>
-                        {lastUsedAt ? 'Last used' : 'Added'} {format(lastUsedAt ?? createdAt, 'd MMM yyyy')}
+                        {lastUsedAt ? 'Last used' : 'Added'}: {formatDay(lastUsedAt ?? createdAt, clock.getNowMs())}
                     </AppText>
                 </>
             }
