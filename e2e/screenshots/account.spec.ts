@@ -15,7 +15,7 @@ import {
     openMoreItem,
 } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
-import { createDemoFarm, getButton, getText, openTab, setDeviceState, test } from '../support/fixtures';
+import { createDemoFarm, getButton, getText, setDeviceState, test } from '../support/fixtures';
 
 async function captureMoreItem(page: Page, title: string, name: string) {
     await openMoreItem(page, title);

@@ -78,7 +78,9 @@ func TestInvalidAssertionIsRefused(t *testing.T) {
 		"user not verified":      func(d *PasskeyDevice) { d.Authenticator.Options.UserNotVerified = true },
 		"handle of another user": func(d *PasskeyDevice) { d.Authenticator.Options.UserHandle = otherUser.ID[:] },
 		"unknown credential":     func(d *PasskeyDevice) { d.Credential.ID = []byte("unknown") },
-		"wrong key":              func(d *PasskeyDevice) { d.Credential.Key = virtualwebauthn.NewCredential(virtualwebauthn.KeyTypeEC2).Key },
+		"wrong key": func(d *PasskeyDevice) {
+			d.Credential.Key = virtualwebauthn.NewCredential(virtualwebauthn.KeyTypeEC2).Key
+		},
 	} {
 		t.Run(name, func(t *testing.T) {
 			alteredPhone := *phone
