@@ -129,4 +129,10 @@ test("the farm's screens all open after a member has deleted their account", asy
         await expect(getText(page, 'former member').first()).toBeVisible();
         await getButton(page, 'Back').click();
     }
+    await openTab(page, 'Map');
+    await getButton(page, 'Show tracks').click();
+    await getButton(page, /^Combine former member/i)
+        .first()
+        .click();
+    await expect(getButton(page, 'Close')).toBeVisible();
 });

@@ -1,21 +1,17 @@
-import { randomUUID } from 'node:crypto';
-
-import { readResponse } from '@api/httpClient';
 import { createPlacemark } from '@dev/placemarks';
+import { createTask } from '@dev/tasks';
 
 import { createReading } from '../fakes/location';
 import { createTeam } from './accounts';
+import { createMachine } from './machines';
 import { startPhone } from './phone';
 
 /** Starts the phone of Tom, who is driving and has the farm's records cached. farmTexts identify those records. */
 export async function startWorkingPhone() {
     const team = await createTeam();
     const { anna, tom, farm } = team;
-    const params = { path: { farmId: farm.id } };
-    const machine = { id: randomUUID(), name: 'Tractor 1', kind: 'tractor', colour: '#F0C35A' } as const;
-    const task = { id: randomUUID(), title: 'Change tractor oil', assigneeId: tom.user.id };
-    await readResponse(anna.api.POST('/farms/{farmId}/machines', { params, body: machine }));
-    await readResponse(anna.api.POST('/farms/{farmId}/tasks', { params, body: task }));
+    const machine = await createMachine(anna, farm, 'Tractor 1');
+    const task = await createTask(anna, farm.id, tom);
     const placemark = await createPlacemark(anna, farm.id);
 
     const phone = await startPhone(tom);
