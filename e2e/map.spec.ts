@@ -80,7 +80,7 @@ test('Follow keeps a member in view and draws the trail until it is stopped', as
     await expect(marker).toBeInViewport();
     await expect(trail).toBeVisible();
 
-    await getButton(page, 'Stop following Tom').click();
+    await getButton(page, 'Unfollow Tom').click();
 
     await expect(trail).toBeHidden();
 });

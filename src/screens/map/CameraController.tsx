@@ -37,13 +37,14 @@ export default function CameraController({ cameraRef }: { cameraRef: RefObject<M
     const { map } = useServices();
     const isFocused = useIsFocused();
     const isRecording = useIsRecording();
+    const isFollowing = useStore(map.store, (state) => state.follow !== null);
     const target = useStore(map.store, (state) => (isFocused ? state.cameraTarget : null));
     useInitialFit();
 
-    // A driver has no hand free to move the map along.
+    // A driver cannot pan the map while driving.
     useEffect(() => {
-        if (isRecording) map.lockCameraToOwnPosition();
-    }, [map, isRecording]);
+        if (isRecording && !isFollowing) map.lockCameraToOwnPosition();
+    }, [map, isRecording, isFollowing]);
 
     useEffect(() => {
         if (!target) cameraRef.current?.releaseTarget();

@@ -44,11 +44,11 @@ export default function FollowCard({ member }: { member: Member }): ReactElement
                 </View>
             </Touchable>
             <Button
-                label='Stop'
-                accessibilityLabel={`Stop following ${firstName}`}
+                label='Unfollow'
+                accessibilityLabel={`Unfollow ${firstName}`}
                 variant='secondary'
                 onPress={map.stopFollowing}
-                style={styles.stop}
+                style={styles.unfollow}
             />
         </FloatingCard>
     );
@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
     member: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.m },
     texts: { flex: 1 },
-    stop: { minHeight: SIZES.touchTarget },
+    unfollow: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.m },
 });

@@ -7,7 +7,7 @@ import { useServices } from '@hooks/useServices';
 import { useMember } from '@hooks/useTeam';
 import { FIXED_COLORS } from '@util/theme';
 
-/** The way that the followed member has come. Its white outline tells it from a machine's track. */
+/** The followed member's trail. Its white outline distinguishes it from a machine's track. */
 export default function FollowTrail(): ReactElement | null {
     const follow = useStore(useServices().map.store, (state) => state.follow);
     const member = useMember(follow?.userId);

@@ -26,11 +26,11 @@ interface PersonMarkerProps {
 }
 
 const RING_WIDTH = 3;
-const BADGE_OVERHANG = 8;
+const BADGE_OVERHANG = 9;
 const CAPTION_GAP = 2;
 
 // The marker's image is a square of frameSize around the avatar, extended downwards for the caption.
-const PLAIN_SIZES = { avatarSize: 40, frameSize: 62 };
+const PLAIN_SIZES = { avatarSize: 40, frameSize: 64 };
 const OWN_SIZES = { avatarSize: 40, frameSize: 74 };
 const SELECTED_SIZES = { avatarSize: 52, frameSize: 88 };
 
@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
     frame: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
     halo: { borderWidth: 1, borderColor: `${FIXED_COLORS.white}B3`, backgroundColor: `${FIXED_COLORS.white}3D` },
     ring: { padding: RING_WIDTH, borderRadius: RADII.pill, backgroundColor: FIXED_COLORS.white },
-    badge: { position: 'absolute', top: -BADGE_OVERHANG / 2, right: -BADGE_OVERHANG },
+    badge: { position: 'absolute', top: -BADGE_OVERHANG, right: -BADGE_OVERHANG },
     caption: { position: 'absolute', right: 0, bottom: 0, left: 0 },
 });

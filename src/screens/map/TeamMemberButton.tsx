@@ -18,6 +18,7 @@ import { describeMissingFix, describePerson } from './memberTexts';
 import { useFixAgeMs } from './useFixAgeMs';
 
 export const TEAM_AVATAR_SIZE = 48;
+const BADGE_SIZE = 24;
 
 /** One member on the team card. It subscribes to that member, so that a fix renders no other. */
 function TeamMemberButton({ member, width }: { member: Member; width: number }): ReactElement {
@@ -48,7 +49,13 @@ function TeamMemberButton({ member, width }: { member: Member; width: number }):
         >
             <View style={styles.avatar}>
                 <Avatar person={member} size={TEAM_AVATAR_SIZE} appearance={appearance} />
-                {machine && <MachineBadge machine={machine} style={[styles.badge, { borderColor: colors.surface }]} />}
+                {machine && (
+                    <MachineBadge
+                        machine={machine}
+                        size={BADGE_SIZE}
+                        style={[styles.badge, { borderColor: colors.surface }]}
+                    />
+                )}
             </View>
             <AppText variant='label' weight='semibold' numberOfLines={1}>
                 {getFirstName(displayName)}
