@@ -61,6 +61,7 @@ test('task editor', async ({ openPhone }) => {
     await page.getByRole('radio', { name: 'Tractor 2' }).click();
     await chooseAssignee(page, 'Jonas Weber');
     await page.getByRole('textbox', { name: 'Title' }).fill('Change tractor oil');
+    await expect(page.getByText('Assign to')).toHaveCount(0);
     await captureScreen(page, 'task-editor');
 
     await getButton(page, 'Assignee: Jonas Weber').click();

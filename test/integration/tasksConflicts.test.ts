@@ -65,6 +65,35 @@ test('a later edit replaces only its own fields, and both authors are told', asy
     );
 });
 
+describe('an edit that is queued behind an own status change', () => {
+    async function queueStartAndEdit() {
+        const team = await createTeamWithTask();
+        const phone = await startPhone(team.anna);
+        phone.platform.network.setOnline(false);
+        await phone.tasks.changeStatus(team.task, 'start');
+        await phone.tasks.editTask(getLocalTask(phone, team.task.id), { ...team.task, title: 'By Anna' });
+        return { ...team, phone, notices: recordNotices(phone) };
+    }
+
+    test('is saved without a notice', async () => {
+        const { maria, task, phone, notices } = await queueStartAndEdit();
+
+        await reconnectPhone(phone);
+
+        expect(await fetchTask(maria, task.id)).toMatchObject({ title: 'By Anna', status: 'inProgress' });
+        expect(notices).toEqual([]);
+    });
+
+    test("still reports that it replaced someone else's edit", async () => {
+        const { maria, task, phone, notices } = await queueStartAndEdit();
+        await editTask(maria, task.id, { title: 'By Maria', updatedAt: subMinutes(Date.now(), 30).toISOString() });
+
+        await reconnectPhone(phone);
+
+        expect(notices).toMatchObject([{ text: 'Your edit was later, so it was saved.' }]);
+    });
+});
+
 test('Mark done on a task that was cancelled meanwhile is dropped with a notice', async () => {
     const { task, phone, notices } = await queueDoneOfCancelledTask();
 

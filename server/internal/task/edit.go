@@ -38,8 +38,12 @@ func (s *Service) UpdateTask(
 		if err := storeEdit(ctx, tx, stored, edited); err != nil {
 			return api.Task{}, err
 		}
+		overwroteChange, err := hasUnseenChange(ctx, tx, id, caller.UserID, update.BaseUpdatedAt)
+		if err != nil {
+			return api.Task{}, err
+		}
 		task, err := s.recordChange(ctx, tx, stored, events...)
-		task.OverwroteChange = new(update.BaseUpdatedAt != nil && stored.UpdatedAt.After(*update.BaseUpdatedAt))
+		task.OverwroteChange = &overwroteChange
 		return task, err
 	})
 }

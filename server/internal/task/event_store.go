@@ -2,6 +2,7 @@ package task
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -46,4 +47,18 @@ func insertEvent(ctx context.Context, db postgres.Querier, taskID uuid.UUID, eve
 		return apperror.NewNotFound("task event", event.ID)
 	}
 	return err
+}
+
+// hasUnseenChange reports whether the task was edited after baseTime, or had its status changed after it by someone
+// other than editorID. It returns false for a nil baseTime.
+func hasUnseenChange(
+	ctx context.Context, db postgres.Querier, taskID, editorID uuid.UUID, baseTime *time.Time,
+) (bool, error) {
+	return postgres.QueryValue[bool](ctx, db, `
+		SELECT EXISTS (
+			SELECT FROM task_events
+			WHERE task_id = $1 AND at > $3
+				AND (kind IN ('edited', 'reassigned') OR (kind = 'statusChanged' AND actor_id <> $2))
+		)`,
+		taskID, editorID, baseTime)
 }

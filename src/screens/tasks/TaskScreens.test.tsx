@@ -2,17 +2,22 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Task } from '@api/schema';
 import { UNDO_PERIOD_MS } from '@services/tasks/taskActions';
-import { renderApp } from '@test/support/renderApp';
+import { ADMIN, renderApp } from '@test/support/renderApp';
 import { buildTask } from '@test/support/tasks';
+
+const TOM = { ...buildTask().assignee, role: 'member', sharingOn: false, joinedAt: '2026-08-01T08:00:00Z' };
 
 async function pressButton(name: string | RegExp) {
     const button = await screen.findByRole('button', { name });
     await act(async () => void fireEvent.press(button));
 }
 
-async function openTaskList(tasks: Task[]) {
+async function openTaskList(tasks: Task[], me = ADMIN) {
     const listTasks = ({ url }: Request) => ({ items: url.includes('filter=done') ? [] : tasks, nextCursor: null });
-    const services = await renderApp({ routes: { 'GET /tasks': listTasks } });
+    const services = await renderApp({
+        me,
+        routes: { 'GET /tasks': listTasks, 'GET /farms/farm/members': () => ({ items: [TOM] }) },
+    });
     fireEvent.press(await screen.findByRole('tab', { name: /^Tasks/ }));
     return services;
 }
@@ -36,6 +41,44 @@ test('5,000 tasks are counted in the badge, and only the first rows are rendered
 
     expect(await screen.findByRole('tab', { name: /^Tasks, 5000 / })).toBeOnTheScreen();
     expect((await screen.findAllByText('Change tractor oil')).length).toBeLessThan(50);
+});
+
+test("a provider without a farm sees the farm's name and cannot create tasks", async () => {
+    await openTaskList([buildTask({ assigneeId: 'anna' })], { ...ADMIN, farm: null, membership: null });
+
+    expect(await screen.findByRole('button', { name: /North Field/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'New task' })).toBeNull();
+});
+
+test('the list switches from Mine to show a task that was just created for someone else', async () => {
+    await openTaskList([], { ...ADMIN, membership: { ...ADMIN.membership!, role: 'member' } });
+    await pressButton('New task');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Order diesel');
+    await pressButton('Choose a person');
+    fireEvent.press(await screen.findByRole('radio', { name: /Tom Keller/ }));
+
+    await pressButton('Create task');
+
+    expect(await screen.findByRole('button', { name: /Order diesel/ })).toBeOnTheScreen();
+});
+
+test('Cancel task takes effect after a confirmation', async () => {
+    const { tasks } = await openTaskDetail(buildTask());
+    await pressButton('More actions');
+    await pressButton(/Cancel task/);
+
+    await pressButton('Yes, cancel it');
+
+    expect(tasks.store.getState().tasksById.oil?.status).toBe('cancelled');
+});
+
+test('the Chat button opens the conversation with the assignee', async () => {
+    await openTaskDetail(buildTask());
+
+    await pressButton('Chat with Tom');
+
+    expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+    expect(screen.getByText('Tom Keller')).toBeOnTheScreen();
 });
 
 test('a task of a removed member shows "former member"', async () => {

@@ -13,19 +13,12 @@ export interface ConflictNotices {
     reportRejection(change: TaskChange, task: Task): void;
 }
 
-type Dependencies = Pick<CoreServices, 'notices' | 'platform'> & { notifications: NotificationService };
+type Dependencies = Pick<CoreServices, 'platform'> & { notifications: NotificationService };
 
-const NOTICE_DURATION_MS = 12_000;
-
-export function createConflictNotices({ notices, notifications, platform: { device } }: Dependencies): ConflictNotices {
+export function createConflictNotices({ notifications, platform: { device } }: Dependencies): ConflictNotices {
     function showConflict(task: Task, text: string, action?: Notice['action']): void {
         const title = `Someone else changed “${task.title}”`;
-        if (device.isInForeground()) {
-            notices.showNotice({ kind: 'info', title, text, action, durationMs: NOTICE_DURATION_MS });
-        } else {
-            const data = { taskId: task.id };
-            void notifications.showNotification({ id: device.generateId(), title, body: text, data });
-        }
+        void notifications.alertUser({ kind: 'info', title, text, action }, { taskId: task.id });
     }
 
     function createCopyAction({ changedFields }: EditChange): Notice['action'] {

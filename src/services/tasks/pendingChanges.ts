@@ -37,8 +37,9 @@ function applyChange(task: Task | undefined, { payload }: OutboxItem<TaskChange>
     }
 }
 
+/** Keeps updatedAt: as the base of a later edit it must not hide changes of others that the user has not seen. */
 function applyEvent(task: Task, { event }: EventChange): Task {
     const status = event.value as TaskStatus;
     if (event.kind !== 'statusChanged' || !isValidTransition(task.status, status)) return task;
-    return { ...task, status, updatedAt: event.at, finishedAt: isFinishedStatus(status) ? event.at : null };
+    return { ...task, status, finishedAt: isFinishedStatus(status) ? event.at : null };
 }

@@ -1,7 +1,7 @@
 import type { Task } from '@api/schema';
 
 import type { CoreServices } from '../core/coreServices';
-import { type CachedCollection, createCachedCollection } from '../sync/cachedCollection';
+import { type CachedCollection, type CollectionState, createCachedCollection } from '../sync/cachedCollection';
 
 export const RECENT_FINISHED_TASK_COUNT = 50;
 
@@ -25,4 +25,9 @@ export function createTaskCollection(core: CoreServices): CachedCollection<Task>
             return { ...result, data: result.data && { items: result.data.items, nextCursor } };
         },
     });
+}
+
+/** Returns whether the server may have finished tasks that are too old for the collection. */
+export function isFinishedPageFull({ pages }: CollectionState<Task>): boolean {
+    return pages.at(-1)?.recordIds.length === RECENT_FINISHED_TASK_COUNT;
 }

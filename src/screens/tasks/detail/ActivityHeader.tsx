@@ -15,7 +15,7 @@ import { EMPTY_TIMELINE, getTimelineVersion } from '@services/tasks/timelineCach
 import { getFirstName } from '@util/text';
 import { SIZES, SPACING } from '@util/theme';
 
-/** The timeline's title and load state, and the way to a chat with the assignee or, for the assignee, the creator. */
+/** The timeline's title and load state, and a Chat button for the assignee or, if that is the user, the creator. */
 export default function ActivityHeader({ task }: { task: Task }): ReactElement {
     const colors = useColors();
     const { user } = useMe();

@@ -6,7 +6,7 @@ import { describeError } from '@api/errors';
 import { useAction } from '@hooks/useAction';
 import { useServices } from '@hooks/useServices';
 import { hasNextPage } from '@services/tasks/cachedPages';
-import { RECENT_FINISHED_TASK_COUNT } from '@services/tasks/taskCollection';
+import { isFinishedPageFull } from '@services/tasks/taskCollection';
 
 export interface OlderTasks {
     hasMore: boolean;
@@ -18,11 +18,8 @@ export interface OlderTasks {
 /** Pages through the finished tasks that are older than those kept on the phone. */
 export function useOlderTasks(): OlderTasks {
     const { archive, collection } = useServices().tasks;
-    const isFinishedPageFull = useStore(
-        collection.store,
-        ({ pages }) => pages.at(-1)?.recordIds.length === RECENT_FINISHED_TASK_COUNT,
-    );
-    const hasMore = useStore(archive.store, ({ pages }) => hasNextPage(pages)) && isFinishedPageFull;
+    const mayHaveOlderTasks = useStore(collection.store, isFinishedPageFull);
+    const hasMore = useStore(archive.store, ({ pages }) => hasNextPage(pages)) && mayHaveOlderTasks;
     const [errorText, setErrorText] = useState<string>();
     const { runAction, isRunning } = useAction(async () => {
         if (!hasMore) return;
