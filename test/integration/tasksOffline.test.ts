@@ -4,6 +4,7 @@ import { readResponse } from '@api/httpClient';
 import type { ApiUser } from '@dev/apiUser';
 import { createPlacemark } from '@dev/placemarks';
 import { createTeam } from '@test/support/accounts';
+import { removeMember } from '@test/support/membership';
 import { type Phone, recordNotices, restartApp, startPhone } from '@test/support/phone';
 import {
     buildTaskFields,
@@ -13,7 +14,6 @@ import {
     getCachedHistory,
     getLocalTask,
     reconnectPhone,
-    removeMember,
 } from '@test/support/taskPhone';
 import { waitUntil } from '@test/support/waitUntil';
 

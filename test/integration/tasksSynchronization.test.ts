@@ -4,14 +4,9 @@ import { addFriend } from '@dev/friendships';
 import { addTaskComment, createTask, editTask, setTaskStatus } from '@dev/tasks';
 import { RECENT_FINISHED_TASK_COUNT } from '@services/tasks/taskCollection';
 import { createTeam, createUser } from '@test/support/accounts';
+import { removeMember } from '@test/support/membership';
 import { restartApp, startPhone } from '@test/support/phone';
-import {
-    createTeamWithTask,
-    getCachedHistory,
-    getLocalTask,
-    reconnectPhone,
-    removeMember,
-} from '@test/support/taskPhone';
+import { createTeamWithTask, getCachedHistory, getLocalTask, reconnectPhone } from '@test/support/taskPhone';
 import { waitUntil } from '@test/support/waitUntil';
 
 test('a task with 2,000 emoji in its notes arrives live', async () => {

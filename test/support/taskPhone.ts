@@ -57,8 +57,3 @@ export async function reconnectPhone(phone: Phone) {
     phone.platform.network.setOnline(true);
     await waitForSynchronization(phone);
 }
-
-export async function removeMember(admin: ApiUser, farmId: string, { user }: ApiUser) {
-    const path = { farmId, userId: user.id };
-    await readResponse(admin.api.DELETE('/farms/{farmId}/members/{userId}', { params: { path } }));
-}
