@@ -1,7 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { hasErrorCode } from '@api/errors';
-import { readResponse } from '@api/httpClient';
 import type { TrackSession } from '@api/schema';
 import type { Coordinates } from '@util/geo';
 

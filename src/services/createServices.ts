@@ -44,9 +44,9 @@ export function createServices(platform: AppPlatform): Services {
     const team = createTeamService(core);
     const friends = createFriendService(core);
     const photos = createPhotoService(core);
-    const machines = createMachineService(core);
     const tracks = createTrackService(core);
     const notifications = createNotificationService({ ...core, runtime });
+    const machines = createMachineService({ ...core, notifications });
     const location = createLocationService({ ...core, runtime, team, notifications });
     const placemarks = createPlacemarkService({ ...core, photos, notifications });
     return {

@@ -21,7 +21,8 @@ import StartDrivingButton from './StartDrivingButton';
 import TrackListStatus from './TrackListStatus';
 import { useShowTrack } from './useShowTrack';
 
-const MAX_LIST_HEIGHTS = { compact: 124, expanded: 270 };
+// The compact height cuts the second row, which shows that the list scrolls.
+const MAX_LIST_HEIGHTS = { compact: 116, expanded: 270 };
 
 /** Lists each machine's distance for the map's track filter. */
 export default function DayTotalsCard({ isCompact = false }: { isCompact?: boolean }): ReactElement {

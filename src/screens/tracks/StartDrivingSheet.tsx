@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 // React Native's own ScrollView loses its gesture to the sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
 
+import ActionBar from '@components/ActionBar';
 import AppText from '@components/AppText';
 import Button from '@components/Button';
 import LoadingState from '@components/LoadingState';
@@ -16,7 +17,6 @@ import { useMe } from '@hooks/useMe';
 import { useServices } from '@hooks/useServices';
 import { useSharingStatus } from '@hooks/useSharingStatus';
 import { type TrackSessionView, useTrackSessions } from '@hooks/useTracks';
-import { SPACING } from '@util/theme';
 
 import MachineRow from '../machines/MachineRow';
 import NoMachinesState from '../machines/NoMachinesState';
@@ -71,7 +71,7 @@ export default function StartDrivingSheet({ onClose }: { onClose(): void }): Rea
                     />
                 ))}
             </ScrollView>
-            <View style={styles.footer}>
+            <ActionBar>
                 <AppText variant='label' color='muted' isCentered>
                     {isSharingOn
                         ? 'Your team sees your track while you drive.'
@@ -84,11 +84,7 @@ export default function StartDrivingSheet({ onClose }: { onClose(): void }): Rea
                     isBusy={start.isRunning}
                     onPress={() => selectedId && start.runAction(selectedId)}
                 />
-            </View>
+            </ActionBar>
         </Sheet>
     );
 }
-
-const styles = StyleSheet.create({
-    footer: { gap: SPACING.m, paddingHorizontal: SPACING.l, paddingTop: SPACING.m },
-});

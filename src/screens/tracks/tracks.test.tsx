@@ -37,11 +37,12 @@ function renderFarm(me: Me, sessions: TrackSession[]) {
 async function renderTrackSheet(me: Me, session: TrackSession) {
     const { map } = await renderFarm(me, [session]);
     await act(async () => map.selectItem({ kind: 'track', id: session.id }));
-    await screen.findByText('12.48 km');
+    expect(screen.getByText('12.48 km')).toBeOnTheScreen();
 }
 
-async function pressButton(name: string | RegExp) {
-    fireEvent.press(await screen.findByRole('button', { name }));
+async function pressText(text: string) {
+    fireEvent.press(screen.getByText(text));
+    await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 test('a track shows its machine, driver, start, end and duration', async () => {
@@ -65,22 +66,22 @@ test.each([
 
 test('Start says that it turns sharing on, and does', async () => {
     const { location } = await renderFarm(WORKER, []);
-    await pressButton('Start driving');
-    expect(await screen.findByText(/Start also turns on/)).toBeOnTheScreen();
+    await pressText('Start driving');
+    expect(screen.getByText(/Start also turns on/)).toBeOnTheScreen();
 
-    await pressButton('Start');
-    await pressButton('Continue');
+    await pressText('Start');
+    await pressText('Continue');
 
-    expect(await screen.findByText('Not confirmed')).toBeOnTheScreen();
+    expect(screen.getByText('Not confirmed')).toBeOnTheScreen();
     expect(location.sharingStore.getState().isSharingOn).toBe(true);
 });
 
 test('a worker sees the machines and cannot add one', async () => {
     await renderFarm(WORKER, []);
-    fireEvent.press(await screen.findByRole('tab', { name: 'More' }));
+    await pressText('More');
 
-    await pressButton(/Machines/);
+    await pressText('Machines');
 
-    expect(await screen.findByText('Lexion')).toBeOnTheScreen();
+    expect(screen.getByText('Lexion')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add machine' })).toBeNull();
 });

@@ -3,6 +3,7 @@ import { readResponse } from '@api/httpClient';
 import type { Machine, MachineUpdate } from '@api/schema';
 
 import type { CoreServices } from '../core/coreServices';
+import type { NotificationService } from '../notifications/notificationService';
 import { type DeliveryState, getDeliveryStates } from '../outbox/deliveryState';
 import type { OutboxItem } from '../outbox/outboxItem';
 import { type CachedCollection, createCachedCollection } from '../sync/cachedCollection';
@@ -25,9 +26,13 @@ export interface MachineService {
     applyPendingChanges(machines: Machine[], items: OutboxItem[]): MachineView[];
 }
 
-export function createMachineService(core: CoreServices): MachineService {
-    const { api, clock, notices, outbox, platform, profile, sync } = core;
-    const collection = createCachedCollection<Machine>(core, {
+interface Dependencies extends CoreServices {
+    notifications: NotificationService;
+}
+
+export function createMachineService(dependencies: Dependencies): MachineService {
+    const { api, clock, notifications, outbox, platform, profile, sync } = dependencies;
+    const collection = createCachedCollection<Machine>(dependencies, {
         name: 'machines',
         requiresFarm: true,
         getId: (machine) => machine.id,
@@ -58,17 +63,17 @@ export function createMachineService(core: CoreServices): MachineService {
             text: name,
         }),
         async sendPayload({ id, name, update }) {
-            const showConflict = (text: string): void =>
-                notices.showNotice({ kind: 'info', title: `Someone else also changed ${name}`, text });
+            const showConflict = (text: string): Promise<void> =>
+                notifications.alertUser({ kind: 'info', title: `Someone else also changed “${name}”`, text });
             try {
                 const request = api.PATCH('/machines/{id}', { params: { path: { id } }, body: update });
                 const { overwroteChange, ...machine } = await readResponse(request);
                 collection.putRecord(machine);
-                if (overwroteChange) showConflict('Your change was newer and has been saved.');
+                if (overwroteChange) await showConflict('Your change was newer and has been saved.');
             } catch (error) {
                 if (!hasErrorCode(error, 'edit_conflict')) throw error;
                 await sync.refreshCollection('machines');
-                showConflict('Their change was newer and has been kept.');
+                await showConflict('Their change was newer and has been kept.');
             }
         },
     });
