@@ -32,7 +32,6 @@ type Options struct {
 
 // handler implements api.StrictServerInterface, in one file per area.
 type handler struct {
-	api.StrictServerInterface
 	services.Set
 	feature.Dependencies
 }
