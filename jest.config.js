@@ -15,9 +15,9 @@ function createPhoneProject(platform) {
         preset: `jest-expo/${platform}`,
         testMatch: ['<rootDir>/**/*.test.tsx'],
         setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhoneMocks.js'],
-        // supercluster and kdbush are ES modules, and the bottom sheet's worklets need Babel.
+        // supercluster and kdbush are ES modules.
         transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-            pattern.replace('(?!(', '(?!(supercluster|kdbush|@gorhom|'),
+            pattern.replace('(?!(', '(?!(supercluster|kdbush|'),
         ),
     };
 }

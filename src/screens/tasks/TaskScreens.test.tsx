@@ -18,6 +18,7 @@ async function openTaskList(tasks: Task[], me = ADMIN) {
         me,
         routes: { 'GET /tasks': listTasks, 'GET /farms/farm/members': () => ({ items: [TOM] }) },
     });
+    if (!me.farm) await act(services.farm.continueAsProvider);
     fireEvent.press(await screen.findByRole('tab', { name: /^Tasks/ }));
     return services;
 }
