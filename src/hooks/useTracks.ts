@@ -15,7 +15,7 @@ import { useNowMs } from './useNowMs';
 import { useActiveRecording, useRecordedSessionIdentity } from './useRecording';
 import { useServices } from './useServices';
 
-export interface TrackSessionView extends TrackSession {
+export interface LocalTrackSession extends TrackSession {
     /** True for a session that was stopped on this phone and is not completely uploaded. */
     isUnsent?: boolean;
 }
@@ -37,14 +37,14 @@ function useUnsentSessions(): TrackSession[] {
 }
 
 /** Returns every cached session, earliest first. This phone's own data replaces the server's, which lags behind it. */
-export function useTrackSessions(): TrackSessionView[] {
+export function useTrackSessions(): LocalTrackSession[] {
     const { tracks } = useServices();
     const dateSessions = useRecords(tracks.dateSessions);
     const currentSessions = useRecords(tracks.currentSessions);
     const unsentSessions = useUnsentSessions();
     const recording = useActiveRecording();
     return useMemo(() => {
-        const versions: TrackSessionView[] = [
+        const versions: LocalTrackSession[] = [
             ...dateSessions,
             ...currentSessions,
             ...unsentSessions.map((session) => ({ ...session, isUnsent: true })),
@@ -55,7 +55,7 @@ export function useTrackSessions(): TrackSessionView[] {
     }, [dateSessions, currentSessions, unsentSessions, recording]);
 }
 
-export function useActiveSessions(): TrackSessionView[] {
+export function useActiveSessions(): LocalTrackSession[] {
     return useTrackSessions().filter((session) => session.state === 'active');
 }
 

@@ -1,6 +1,5 @@
 import type { AppPlatform } from '@platform/AppPlatform';
 
-import { type AccountService, createAccountService } from './account/accountService';
 import { type ChatService, createChatService } from './chat/chatService';
 import { type CoreServices, createCoreServices } from './core/coreServices';
 import { createRuntime, type Runtime } from './core/runtime';
@@ -20,7 +19,6 @@ import { createTrackService, type TrackService } from './tracks/trackService';
 
 export interface Services extends CoreServices {
     runtime: Runtime;
-    account: AccountService;
     chat: ChatService;
     farm: FarmService;
     friends: FriendService;
@@ -60,7 +58,6 @@ export function createServices(platform: AppPlatform): Services {
         placemarks,
         team,
         tracks,
-        account: createAccountService(core),
         chat: createChatService({ ...core, photos, notifications }),
         farm: createFarmService({ ...core, friends }),
         map: createMapService({ ...core, team, location }),

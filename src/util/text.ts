@@ -1,5 +1,7 @@
 export const FORMER_MEMBER_NAME = 'former member';
 
+const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
+
 /** Counts Unicode code points, as the server does. */
 export function countCharacters(text: string): number {
     return [...text].length;
@@ -27,4 +29,14 @@ export function formatCount(count: number, singular: string, plural: string = `$
 /** Splits an invite code or friend code into two groups for reading. */
 export function formatShortCode(code: string): string {
     return `${code.slice(0, 4)} ${code.slice(4)}`;
+}
+
+/** Returns the non-empty texts, one per line, or undefined if there are none. */
+export function joinLines(...texts: (string | undefined)[]): string | undefined {
+    return texts.filter(Boolean).join('\n') || undefined;
+}
+
+/** Orders records by name, with numbers by value: "Tractor 2" precedes "Tractor 10". */
+export function compareNames(left: { name: string }, right: { name: string }): number {
+    return NAME_COLLATOR.compare(left.name, right.name);
 }

@@ -2,7 +2,7 @@ import { ConnectionError } from '@api/errors';
 import { readResponse } from '@api/httpClient';
 import { createFarmWithMembers } from '@dev/apiUser';
 import { addFriend } from '@dev/friendships';
-import { MEMBER_COLOURS } from '@services/account/profileRules';
+import { MEMBER_COLOURS } from '@services/session/profileRules';
 import { createTeam, createUser } from '@test/support/accounts';
 import { loseNextReply } from '@test/support/lostReply';
 import { type Phone, restartApp, startPhone } from '@test/support/phone';

@@ -8,9 +8,8 @@ import { waitUntil } from '@test/support/waitUntil';
 
 const COMBINE = { name: 'Combine', kind: 'combine', colour: '#F0C35A' } as const;
 
-function getMachines({ machines, outbox }: Phone) {
-    const records = Object.values(machines.collection.store.getState().recordsById);
-    return machines.applyPendingChanges(records, outbox.store.getState().items);
+function getMachines({ machines }: Phone) {
+    return machines.store.getState().machines;
 }
 
 async function startOfflineAdmin() {
@@ -48,14 +47,14 @@ test('a machine that is added offline can be driven at once', async () => {
 test('an edit that changes nothing is not queued', async () => {
     const { phone, tractor } = await startOfflineAdmin();
 
-    await phone.machines.updateMachine(tractor, { name: tractor.name });
+    await phone.machines.editMachine(tractor, { name: tractor.name });
 
     expect(phone.outbox.store.getState().items).toEqual([]);
 });
 
 test('an offline edit loses to a later one, with a notice', async () => {
     const { anna, phone, tractor, notices } = await startOfflineAdmin();
-    await phone.machines.updateMachine(tractor, { name: 'Earlier' });
+    await phone.machines.editMachine(tractor, { name: 'Earlier' });
     const editTimeMs = phone.clock.getNowMs();
     await waitUntil(() => expect(Date.now()).toBeGreaterThan(editTimeMs));
     await renameMachine(anna, tractor.id, 'Later');
@@ -69,20 +68,40 @@ test('an offline edit loses to a later one, with a notice', async () => {
 test('an offline edit replaces an earlier one, with a notice', async () => {
     const { anna, phone, tractor, notices } = await startOfflineAdmin();
     await renameMachine(anna, tractor.id, 'Earlier');
-    await phone.machines.updateMachine(tractor, { name: 'Later' });
+    await phone.machines.editMachine(tractor, { name: 'Later' });
 
     await reconnectPhone(phone);
 
     expect(getMachines(phone)).toMatchObject([{ name: 'Later' }]);
-    expect(notices).toMatchObject([{ text: expect.stringContaining('Your change') }]);
+    expect(notices).toMatchObject([{ text: expect.stringContaining('Your edit') }]);
 });
 
 test('a machine that was started meanwhile is not archived, and is marked as failed', async () => {
     const { tom, phone, tractor } = await startOfflineAdmin();
-    await phone.machines.updateMachine(tractor, { archived: true });
+    await phone.machines.editMachine(tractor, { archived: true });
     await createSession(tom, tractor.id, new Date());
 
     await reconnectPhone(phone);
 
     expect(getMachines(phone)).toMatchObject([{ archived: false, deliveryState: 'failed' }]);
+});
+
+test("an edit is saved although the phone's clock was set back while offline", async () => {
+    const { phone, tractor } = await startOfflineAdmin();
+    jest.spyOn(phone.clock, 'getNowMs').mockReturnValueOnce(Date.parse(tractor.updatedAt) - 60_000);
+    await phone.machines.editMachine(tractor, { name: 'Big Blue' });
+
+    await reconnectPhone(phone);
+
+    expect(getMachines(phone)).toMatchObject([{ name: 'Big Blue' }]);
+});
+
+test('a late reply does not replace a newer version of the machine', async () => {
+    const { anna, phone, tractor } = await startOfflineAdmin();
+    await renameMachine(anna, tractor.id, 'Big Blue');
+    await reconnectPhone(phone);
+
+    phone.machines.collection.putRecord(tractor);
+
+    expect(getMachines(phone)).toMatchObject([{ name: 'Big Blue' }]);
 });

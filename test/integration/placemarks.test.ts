@@ -65,7 +65,7 @@ test('a placemark added offline is pending after a restart and is then sent with
 
 test("an offline edit loses to a teammate's later edit, with a notice", async () => {
     const { anna, placemark, phone, notices } = await startOfflinePhone();
-    jest.spyOn(phone.clock, 'getTimestamp').mockReturnValueOnce(new Date(Date.now() - HOUR_MS).toISOString());
+    jest.spyOn(phone.clock, 'getNowMs').mockReturnValueOnce(Date.now() - HOUR_MS);
     await phone.placemarks.editPlacemark(placemark, { ...placemark, name: 'Earlier name' });
     await renamePlacemark(anna, placemark.id, 'Later name', Date.now());
 
@@ -73,7 +73,9 @@ test("an offline edit loses to a teammate's later edit, with a notice", async ()
 
     expect(getLocalPlacemark(phone, placemark.id)).toEqual(await fetchPlacemark(anna, placemark.id));
     expect(getLocalPlacemark(phone, placemark.id)?.name).toBe('Later name');
-    expect(notices).toMatchObject([{ title: 'Your edit of “Earlier name” was not saved' }]);
+    expect(notices).toMatchObject([
+        { title: 'Someone else changed “Later name”', text: 'Their change was later, so your edit was not saved.' },
+    ]);
 });
 
 test("an offline edit wins over a teammate's earlier edit, with a notice", async () => {
@@ -84,7 +86,7 @@ test("an offline edit wins over a teammate's earlier edit, with a notice", async
     await reconnectPhone(phone);
 
     expect((await fetchPlacemark(anna, placemark.id)).name).toBe('Later name');
-    expect(notices).toMatchObject([{ title: 'Someone else also changed “Later name”' }]);
+    expect(notices).toMatchObject([{ text: 'Your edit was later, so it was saved.' }]);
 });
 
 test('a conflict that is found in the background is shown as a notification', async () => {
@@ -96,7 +98,7 @@ test('a conflict that is found in the background is shown as a notification', as
     await reconnectPhone(phone);
 
     expect(phone.platform.notifier.state.shownNotifications).toMatchObject([
-        { title: 'Someone else also changed “Later name”' },
+        { title: 'Someone else changed “Later name”' },
     ]);
 });
 
@@ -112,6 +114,16 @@ test("a user's own offline edits do not conflict with each other", async () => {
 
     expect((await fetchPlacemark(anna, id)).name).toBe('Third name');
     expect(notices).toEqual([]);
+});
+
+test("an edit is saved although the phone's clock was set back while offline", async () => {
+    const { anna, placemark, phone } = await startOfflinePhone();
+    jest.spyOn(phone.clock, 'getNowMs').mockReturnValueOnce(Date.parse(placemark.updatedAt) - HOUR_MS);
+    await phone.placemarks.editPlacemark(placemark, { ...placemark, name: 'Gate' });
+
+    await reconnectPhone(phone);
+
+    expect((await fetchPlacemark(anna, placemark.id)).name).toBe('Gate');
 });
 
 test('an edit of a placemark that was deleted meanwhile keeps its text among the unsent changes', async () => {

@@ -62,8 +62,7 @@ export default function MachineEditorScreen({ route }: StaticScreenProps<{ machi
 
     const save = useAction((archiveChange?: Pick<Machine, 'archived'>) =>
         handleSubmit(async (fields) => {
-            if (originalMachine)
-                await services.machines.updateMachine(originalMachine, { ...fields, ...archiveChange });
+            if (originalMachine) await services.machines.editMachine(originalMachine, { ...fields, ...archiveChange });
             else await services.machines.createMachine(fields);
             markSaved();
             navigation.goBack();

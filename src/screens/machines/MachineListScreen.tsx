@@ -14,7 +14,7 @@ import { useMachines } from '@hooks/useMachines';
 import { useMe } from '@hooks/useMe';
 import { useServices } from '@hooks/useServices';
 import { useActiveSessions } from '@hooks/useTracks';
-import type { MachineView } from '@services/machines/machineService';
+import type { LocalMachine } from '@services/machines/pendingMachines';
 
 import { useShowTrack } from '../tracks/useShowTrack';
 import AddMachineButton from './AddMachineButton';
@@ -40,7 +40,7 @@ export default function MachineListScreen(): ReactElement {
     );
 }
 
-function MachineList({ machines }: { machines: MachineView[] }): ReactElement {
+function MachineList({ machines }: { machines: LocalMachine[] }): ReactElement {
     const navigation = useNavigation();
     const isAdmin = useMe().membership?.role === 'admin';
     const activeSessions = useActiveSessions();
@@ -50,7 +50,7 @@ function MachineList({ machines }: { machines: MachineView[] }): ReactElement {
         { title: 'Archived', data: machines.filter((machine) => machine.archived) },
     ].filter((section) => section.data.length > 0);
 
-    function renderRow({ item: machine }: { item: MachineView }): ReactElement {
+    function renderRow({ item: machine }: { item: LocalMachine }): ReactElement {
         const session = activeSessions.find(({ machineId }) => machineId === machine.id);
         const openEditor = (): void => navigation.navigate('MachineEditor', { machineId: machine.id });
         const onPress = isAdmin ? openEditor : session && (() => showTrack(session.id));

@@ -8,11 +8,11 @@ import { MACHINE_KINDS } from '@components/machineKinds';
 import MachineTile from '@components/MachineTile';
 import type { Selection } from '@components/SelectionMark';
 import { useMember } from '@hooks/useTeam';
-import type { MachineView } from '@services/machines/machineService';
+import type { LocalMachine } from '@services/machines/pendingMachines';
 import { getFirstName } from '@util/text';
 
 interface MachineRowProps {
-    machine: MachineView;
+    machine: LocalMachine;
     /** The driver of the machine's active session. */
     driverId: string | undefined;
     selection?: Selection;

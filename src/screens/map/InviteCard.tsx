@@ -12,7 +12,7 @@ import { RADII, SPACING } from '@util/theme';
 import StartDrivingButton from '../tracks/StartDrivingButton';
 import CardHeader from './CardHeader';
 
-const TITLE_LINES = ['No members yet –', 'share your invite code'];
+const TITLE = 'No members yet – share your invite code';
 
 /** Takes the team card's place until a second member joins. */
 export default function InviteCard({
@@ -27,11 +27,11 @@ export default function InviteCard({
         <FloatingCard style={isCompact && styles.compactCard}>
             {isCompact ? (
                 <AppText role='heading' variant='label' weight='semibold' isCentered>
-                    {TITLE_LINES.join(' ')}
+                    {TITLE}
                 </AppText>
             ) : (
                 <>
-                    <CardHeader icon='person-add' title={TITLE_LINES.join('\n')} />
+                    <CardHeader icon='person-add' title={TITLE} />
                     <InviteCodeCard style={styles.code} />
                 </>
             )}

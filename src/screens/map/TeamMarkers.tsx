@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useMe } from '@hooks/useMe';
 import { useServices } from '@hooks/useServices';
 import { useLocatedUserIds, useMember, useMemberFix } from '@hooks/useTeam';
+import { getPerson } from '@services/session/profileService';
 import { formatShortAge } from '@util/fixAge';
 
 import PersonMarker from './PersonMarker';
@@ -27,7 +28,7 @@ const OwnMarker = memo(function OwnMarker() {
     const ageMs = useFixAgeMs(fix);
     const position = reading ?? fix;
     if (!position) return null;
-    return <PersonMarker person={{ ...user, userId: user.id }} position={position} ageMs={ageMs} caption='You' isOwn />;
+    return <PersonMarker person={getPerson(user)} position={position} ageMs={ageMs} caption='You' isOwn />;
 });
 
 export default function TeamMarkers(): ReactElement {

@@ -15,7 +15,7 @@ import { useAction } from '@hooks/useAction';
 import { useMe } from '@hooks/useMe';
 import { useServices } from '@hooks/useServices';
 import { useSignOut } from '@hooks/useSignOut';
-import { PROFILE_SCHEMA } from '@services/account/profileRules';
+import { PROFILE_SCHEMA } from '@services/session/profileRules';
 import { SPACING } from '@util/theme';
 
 import ChoiceCard from './ChoiceCard';
@@ -26,7 +26,7 @@ const NAME_SCHEMA = PROFILE_SCHEMA.pick({ displayName: true });
 
 /** Farm setup, for a user who has no farm and has not chosen to work as a service provider. */
 export default function WelcomeScreen(): ReactElement {
-    const { account } = useServices();
+    const { profile } = useServices();
     const { user } = useMe();
     const navigation = useNavigation();
     const signOut = useSignOut();
@@ -41,7 +41,7 @@ export default function WelcomeScreen(): ReactElement {
     /** Resolves to false if the name is not valid. */
     async function saveName(): Promise<boolean> {
         const isValid = await nameForm.trigger('displayName', { shouldFocus: true });
-        if (isValid && asksForName) await account.updateProfile(nameForm.getValues());
+        if (isValid && asksForName) await profile.updateProfile(nameForm.getValues());
         return isValid;
     }
 

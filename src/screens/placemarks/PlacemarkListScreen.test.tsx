@@ -17,6 +17,12 @@ function pressButton(name: string | RegExp) {
     return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
+test('an empty list shows "No placemarks – long-press the map to add one"', async () => {
+    await openPlaces([]);
+
+    expect(screen.getByText('No placemarks – long-press the map to add one')).toBeOnTheScreen();
+});
+
 test('of 2,000 placemarks, only the nearest few are rendered', async () => {
     const placemarks = Array.from({ length: 2000 }, (_, index) =>
         buildPlacemark({ name: `Drain ${index}`, lat: 50 + index / 1000 }),

@@ -31,7 +31,7 @@ export default function PlacemarksEmptyState({ onCreate }: { onCreate(): void })
         <EmptyState
             icon={{ material: 'gesture-tap' }}
             decorations={DECORATIONS}
-            title={'No placemarks –\nlong-press the map to add one'}
+            title='No placemarks – long-press the map to add one'
             text='Mark field entrances, gully covers, hazards and fuel so everyone finds them.'
         >
             <Button label='Open the map' icon='map' onPress={showOnMap} />

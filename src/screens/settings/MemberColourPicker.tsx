@@ -5,7 +5,7 @@ import ColorPicker from '@components/ColorPicker';
 import FieldLabel from '@components/FieldLabel';
 import { useMe } from '@hooks/useMe';
 import { useMembers } from '@hooks/useTeam';
-import { MEMBER_COLOURS } from '@services/account/profileRules';
+import { MEMBER_COLOURS } from '@services/session/profileRules';
 import { getFirstName } from '@util/text';
 import { FIXED_COLORS, SPACING } from '@util/theme';
 

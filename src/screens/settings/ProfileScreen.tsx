@@ -21,13 +21,13 @@ import StackHeader from '@components/StackHeader';
 import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { useMe } from '@hooks/useMe';
 import { useServices } from '@hooks/useServices';
-import { PROFILE_SCHEMA } from '@services/account/profileRules';
+import { PROFILE_SCHEMA } from '@services/session/profileRules';
 import { SPACING } from '@util/theme';
 
 import MemberColourPicker from './MemberColourPicker';
 
 export default function ProfileScreen(): ReactElement {
-    const { account } = useServices();
+    const { profile } = useServices();
     const { user } = useMe();
     const navigation = useNavigation();
     const { control, formState, handleSubmit, setError, setValue } = useForm({
@@ -37,9 +37,9 @@ export default function ProfileScreen(): ReactElement {
     const [displayName, colour] = useWatch({ control, name: ['displayName', 'colour'] });
     const markSaved = useDiscardGuard(formState.isDirty);
 
-    const saveProfile = handleSubmit(async (profile) => {
+    const saveProfile = handleSubmit(async (values) => {
         try {
-            await account.updateProfile(profile);
+            await profile.updateProfile(values);
             markSaved();
             navigation.goBack();
         } catch (error) {

@@ -8,7 +8,7 @@ import FloatingCard from '@components/FloatingCard';
 import { useLoadState } from '@hooks/useCollection';
 import { useNowMs } from '@hooks/useNowMs';
 import { useServices } from '@hooks/useServices';
-import { type TrackSessionView, useFilterPredicate, useTrackFilter, useTrackSessions } from '@hooks/useTracks';
+import { type LocalTrackSession, useFilterPredicate, useTrackFilter, useTrackSessions } from '@hooks/useTracks';
 import { getMachineTotals, type MachineTotal } from '@services/tracks/trackFilter';
 import { formatCount } from '@util/text';
 import { SPACING } from '@util/theme';
@@ -41,7 +41,7 @@ export default function DayTotalsCard({ isCompact = false }: { isCompact?: boole
     const distanceM = totals.reduce((sum, total) => sum + total.distanceM, 0);
     const dayText = formatDay(filter.mode === 'date' ? filter.dayMs : nowMs, nowMs);
 
-    function openMachine({ machineId, sessions: [first, ...others] }: MachineTotal<TrackSessionView>): void {
+    function openMachine({ machineId, sessions: [first, ...others] }: MachineTotal<LocalTrackSession>): void {
         if (first && others.length === 0) void showTrack(first.id);
         else setOpenMachineId(machineId);
     }

@@ -5,13 +5,13 @@ import ListRow from '@components/ListRow';
 import MachineTile from '@components/MachineTile';
 import { useMachine } from '@hooks/useMachines';
 import { useMember } from '@hooks/useTeam';
-import type { TrackSessionView } from '@hooks/useTracks';
+import type { LocalTrackSession } from '@hooks/useTracks';
 import type { MachineTotal } from '@services/tracks/trackFilter';
 import { formatCount, FORMER_MEMBER_NAME, getFirstName } from '@util/text';
 import { formatTrackDistance } from '@util/trackFormat';
 
 interface MachineTotalRowProps {
-    total: MachineTotal<TrackSessionView>;
+    total: MachineTotal<LocalTrackSession>;
     hasSeparator: boolean;
     onPress(): void;
 }

@@ -8,7 +8,7 @@ import Sheet from '@components/Sheet';
 import SheetHeader from '@components/SheetHeader';
 import { useMachine } from '@hooks/useMachines';
 import { useMember } from '@hooks/useTeam';
-import type { TrackSessionView } from '@hooks/useTracks';
+import type { LocalTrackSession } from '@hooks/useTracks';
 import type { MachineTotal } from '@services/tracks/trackFilter';
 import { FORMER_MEMBER_NAME } from '@util/text';
 import { formatTime } from '@util/time';
@@ -17,7 +17,7 @@ import { formatTrackDistance } from '@util/trackFormat';
 import { useShowTrack } from './useShowTrack';
 
 interface MachineTracksSheetProps {
-    total: MachineTotal<TrackSessionView>;
+    total: MachineTotal<LocalTrackSession>;
     dayText: string;
     onClose(): void;
 }
@@ -47,7 +47,7 @@ export default function MachineTracksSheet({ total, dayText, onClose }: MachineT
     );
 }
 
-function SessionRow({ session, onPress }: { session: TrackSessionView; onPress(): void }): ReactElement {
+function SessionRow({ session, onPress }: { session: LocalTrackSession; onPress(): void }): ReactElement {
     const driver = useMember(session.driverId);
     return (
         <ListRow

@@ -16,7 +16,7 @@ import { useMachines } from '@hooks/useMachines';
 import { useMe } from '@hooks/useMe';
 import { useServices } from '@hooks/useServices';
 import { useSharingStatus } from '@hooks/useSharingStatus';
-import { type TrackSessionView, useTrackSessions } from '@hooks/useTracks';
+import { type LocalTrackSession, useTrackSessions } from '@hooks/useTracks';
 
 import MachineRow from '../machines/MachineRow';
 import NoMachinesState from '../machines/NoMachinesState';
@@ -35,7 +35,7 @@ export default function StartDrivingSheet({ onClose }: { onClose(): void }): Rea
     const { height: windowHeight } = useWindowDimensions();
     const [pickedId, setPickedId] = useState<string>();
 
-    const findActiveSession = (id: string): TrackSessionView | undefined =>
+    const findActiveSession = (id: string): LocalTrackSession | undefined =>
         sessions.find(({ machineId, state }) => machineId === id && state === 'active');
     const lastDrivenId = sessions.filter(({ driverId }) => driverId === user.id).at(-1)?.machineId;
     const suggestedMachine = machines.find(

@@ -15,7 +15,7 @@ import { useMe } from '@hooks/useMe';
 import { useNowMs } from '@hooks/useNowMs';
 import { useOpenDirectChat } from '@hooks/useOpenDirectChat';
 import { useMember } from '@hooks/useTeam';
-import { type TrackSessionView, useTrackSessions } from '@hooks/useTracks';
+import { type LocalTrackSession, useTrackSessions } from '@hooks/useTracks';
 import { FORMER_MEMBER_NAME } from '@util/text';
 import { SPACING } from '@util/theme';
 import { formatDay } from '@util/time';
@@ -68,7 +68,7 @@ export default function TrackSheet({ sessionId, onClose, onHeightChange }: Track
     );
 }
 
-function DriverRow({ session }: { session: TrackSessionView }): ReactElement {
+function DriverRow({ session }: { session: LocalTrackSession }): ReactElement {
     const { user } = useMe();
     const driver = useMember(session.driverId);
     const openDirectChat = useOpenDirectChat();

@@ -4,13 +4,14 @@ import type { NotificationPermission } from '@platform/notifier';
 
 import type { CoreServices } from '../core/coreServices';
 import type { Runtime } from '../core/runtime';
+import { type ConflictNotices, createConflictNotices } from './conflictNotices';
 import { createInbox, type Inbox } from './inbox';
 import { reportOutboxFailures } from './outboxFailures';
 import { createPresenter, type Presenter } from './presenter';
 import { createReminderScheduler, type ReminderScheduler } from './reminders';
 
 export interface NotificationService
-    extends Presenter, Pick<Inbox, 'fetchIfDue'>, Pick<ReminderScheduler, 'replaceReminders'> {
+    extends Presenter, ConflictNotices, Pick<Inbox, 'fetchIfDue'>, Pick<ReminderScheduler, 'replaceReminders'> {
     /** permission is null until the app has come to the foreground. */
     permissionStore: StoreApi<{ permission: NotificationPermission | null }>;
     /** Shows the system's question, at most once per launch. Resolves to whether notifications are allowed. */
@@ -53,6 +54,7 @@ export function createNotificationService(core: CoreServices & { runtime: Runtim
     return {
         permissionStore,
         ...presenter,
+        ...createConflictNotices(core, presenter),
         fetchIfDue: inbox.fetchIfDue,
         replaceReminders: reminders.replaceReminders,
         async requestPermission() {

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import { pickChangedFields } from '../outbox/edits';
 import type { PlacemarkFields } from './localPlacemark';
 
 /** Returns what an edit must send. A position and an audience are each sent whole, so that two edits never mix them. */
@@ -7,9 +8,7 @@ export function getChangedFields(base: PlacemarkFields, edited: PlacemarkFields)
     const { type, name, note, lat, lng, visibility, sharedFriendIds } = edited;
     const hasSameFriends = isEqual([...sharedFriendIds].sort(), [...base.sharedFriendIds].sort());
     return {
-        ...(type !== base.type && { type }),
-        ...(name !== base.name && { name }),
-        ...(note !== base.note && { note }),
+        ...pickChangedFields(base, { type, name, note }),
         ...((lat !== base.lat || lng !== base.lng) && { lat, lng }),
         ...(!hasSameFriends && { visibility, sharedFriendIds }),
     };

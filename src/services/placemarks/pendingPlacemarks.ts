@@ -6,7 +6,7 @@ import type { LocalPlacemark } from './localPlacemark';
 import type { PlacemarkCommands } from './placemarkCommands';
 
 /** Returns the placemarks as they will be once items are sent. A placemark without items keeps its identity. */
-export function applyPendingCommands(
+export function applyPendingChanges(
     storedPlacemarks: Record<string, Placemark>,
     items: OutboxItem[],
     commands: PlacemarkCommands,

@@ -1,6 +1,7 @@
 import { type ErrorTexts, hasErrorCode } from '@api/errors';
 import { readDeletionResponse, readResponse } from '@api/httpClient';
 import type { Placemark, PlacemarkUpdate } from '@api/schema';
+import { joinLines } from '@util/text';
 
 import type { CoreServices } from '../core/coreServices';
 import type { NotificationService } from '../notifications/notificationService';
@@ -29,15 +30,11 @@ const ERROR_TEXTS: ErrorTexts = {
     forbidden: 'Only an admin or the person who added this placemark can do this',
 };
 
-function joinTexts(name: string, note: string | undefined): string {
-    return note ? `${name}\n${note}` : name;
-}
-
 export function definePlacemarkCommands(
     core: CoreServices & { notifications: NotificationService },
     collection: CachedCollection<Placemark>,
 ): PlacemarkCommands {
-    const { api, notifications, outbox, platform } = core;
+    const { api, notifications, outbox } = core;
 
     async function sendCreation(placemark: Placemark): Promise<void> {
         const { id, farmId, type, name, note, lat, lng, visibility, sharedFriendIds, updatedAt } = placemark;
@@ -47,29 +44,19 @@ export function definePlacemarkCommands(
         );
     }
 
-    async function sendEdit({ id, name, update }: PlacemarkEdit): Promise<void> {
+    async function sendEdit({ id, update }: PlacemarkEdit): Promise<void> {
         const params = { path: { id } };
         try {
             const { overwroteChange, ...placemark } = await readResponse(
                 api.PATCH('/placemarks/{id}', { params, body: update }),
             );
             collection.putRecord(placemark);
-            if (!overwroteChange) return;
-            await notifications.alertUser({
-                kind: 'info',
-                title: `Someone else also changed “${name}”`,
-                text: 'Your edit was later, so it was kept.',
-            });
+            if (overwroteChange) await notifications.reportOverwrite(placemark);
         } catch (error) {
             if (!hasErrorCode(error, 'edit_conflict')) throw error;
-            collection.putRecord(await readResponse(api.GET('/placemarks/{id}', { params })));
-            const typedText = joinTexts(name, update.note);
-            await notifications.alertUser({
-                kind: 'error',
-                title: `Your edit of “${name}” was not saved`,
-                text: 'Someone else changed it later, so their version was kept.',
-                action: { label: 'Copy mine', onPress: () => void platform.device.copyText(typedText) },
-            });
+            const placemark = await readResponse(api.GET('/placemarks/{id}', { params }));
+            collection.putRecord(placemark);
+            await notifications.reportRejectedEdit(placemark, joinLines(update.name, update.note));
         }
     }
 
@@ -84,14 +71,14 @@ export function definePlacemarkCommands(
             queue: 'commands',
             errorTexts: ERROR_TEXTS,
             sendPayload: sendCreation,
-            describePayload: ({ name, note }) => ({ title: 'New placemark', text: joinTexts(name, note) }),
+            describePayload: ({ name, note }) => ({ title: 'New placemark', text: joinLines(name, note) }),
         }),
         edit: outbox.defineCommand({
             entity: 'placemark.edit',
             queue: 'commands',
             errorTexts: ERROR_TEXTS,
             sendPayload: sendEdit,
-            describePayload: ({ name, update }) => ({ title: 'Edited placemark', text: joinTexts(name, update.note) }),
+            describePayload: ({ name, update }) => ({ title: 'Edited placemark', text: joinLines(name, update.note) }),
         }),
         share: outbox.defineCommand({
             entity: 'placemark.share',

@@ -1,5 +1,6 @@
 import type { Placemark, PlacemarkType } from '@api/schema';
 import { type Coordinates, getDistanceM } from '@util/geo';
+import { compareNames } from '@util/text';
 
 export interface PlacemarkFilter {
     type?: PlacemarkType;
@@ -7,8 +8,6 @@ export interface PlacemarkFilter {
     /** Matches any part of the name, without letter case. */
     searchText: string;
 }
-
-const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
 
 export function filterPlacemarks<Item extends Placemark>(placemarks: Item[], filter: PlacemarkFilter): Item[] {
     const searchText = filter.searchText.trim().toLowerCase();
@@ -22,7 +21,7 @@ export function filterPlacemarks<Item extends Placemark>(placemarks: Item[], fil
 
 /** Orders by distance from origin, or by name if there is no origin. */
 export function sortPlacemarks<Item extends Placemark>(placemarks: Item[], origin: Coordinates | null): Item[] {
-    if (!origin) return [...placemarks].sort((left, right) => NAME_COLLATOR.compare(left.name, right.name));
+    if (!origin) return [...placemarks].sort(compareNames);
     return placemarks
         .map((placemark) => ({ placemark, distanceM: getDistanceM(origin, placemark) }))
         .sort((left, right) => left.distanceM - right.distanceM)

@@ -5,11 +5,13 @@ import type { Placemark } from '@api/schema';
 
 import type { CoreServices } from '../core/coreServices';
 import type { NotificationService } from '../notifications/notificationService';
+import { getChangeTimestamp } from '../outbox/edits';
 import type { PhotoService } from '../photos/photoService';
+import { getPerson } from '../session/profileService';
 import { type CachedCollection, createCachedCollection } from '../sync/cachedCollection';
 import { getChangedFields } from './changedFields';
 import type { LocalPlacemark, PlacemarkFields } from './localPlacemark';
-import { applyPendingCommands } from './pendingPlacemarks';
+import { applyPendingChanges } from './pendingPlacemarks';
 import { definePlacemarkCommands } from './placemarkCommands';
 import { createPlacemarkDrafts, type PlacemarkDrafts } from './placemarkDrafts';
 import { synchronizePhotos } from './placemarkPhotos';
@@ -46,7 +48,7 @@ export function createPlacemarkService(core: Dependencies): PlacemarkService {
 
     function updateStore(): void {
         const { recordsById } = collection.store.getState();
-        const placemarksById = applyPendingCommands(recordsById, outbox.store.getState().items, commands);
+        const placemarksById = applyPendingChanges(recordsById, outbox.store.getState().items, commands);
         if (!isEqual(placemarksById, store.getState().placemarksById)) store.setState({ placemarksById });
     }
 
@@ -70,7 +72,7 @@ export function createPlacemarkService(core: Dependencies): PlacemarkService {
                 farmId: farm.id,
                 farmName: farm.name,
                 creatorId: user.id,
-                creator: { userId: user.id, displayName: user.displayName, colour: user.colour },
+                creator: getPerson(user),
                 photos: [],
                 revision: 0,
                 createdAt: timestamp,
@@ -81,7 +83,7 @@ export function createPlacemarkService(core: Dependencies): PlacemarkService {
         async editPlacemark(base, fields) {
             const changes = getChangedFields(base, fields);
             if (Object.keys(changes).length === 0) return;
-            const update = { ...changes, updatedAt: clock.getTimestamp(), baseUpdatedAt: base.updatedAt };
+            const update = { ...changes, updatedAt: getChangeTimestamp(clock, base), baseUpdatedAt: base.updatedAt };
             await commands.edit.enqueueItem({ id: base.id, name: fields.name, update }, { recordId: base.id });
         },
         async sharePlacemark({ id, name }, friendUserId) {

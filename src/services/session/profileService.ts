@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { readResponse } from '@api/httpClient';
-import type { Me } from '@api/schema';
+import type { Me, Person, ProfileUpdate, User } from '@api/schema';
 import { coalesceCalls } from '@util/coalesceCalls';
 
 import type { CoreServices } from '../core/coreServices';
@@ -12,11 +12,17 @@ export interface ProfileService {
     store: StoreApi<{ me: Me | null }>;
     /** Fetches the profile and applies a change of farm. Unlike a synchronization, it rejects on failure. */
     refreshProfile(): Promise<void>;
+    /** Needs a connection. */
+    updateProfile(update: ProfileUpdate): Promise<void>;
     getUserId(): string | null;
     getFarmId(): string | null;
 }
 
 type Dependencies = Pick<CoreServices, 'api' | 'cache' | 'sync' | 'lifecycle'>;
+
+export function getPerson({ id, displayName, colour }: User): Person {
+    return { userId: id, displayName, colour };
+}
 
 export function createProfileService({ api, cache, sync, lifecycle }: Dependencies): ProfileService {
     const store = cache.createStore<{ me: Me | null }>('me', { me: null }, { scope: 'account' });
@@ -42,6 +48,10 @@ export function createProfileService({ api, cache, sync, lifecycle }: Dependenci
     return {
         store,
         refreshProfile,
+        async updateProfile(update) {
+            await readResponse(api.PATCH('/me', { body: update }));
+            await refreshProfile();
+        },
         getUserId: () => store.getState().me?.user.id ?? null,
         getFarmId: () => store.getState().me?.farm?.id ?? null,
     };

@@ -1,10 +1,10 @@
-import { max } from 'date-fns/max';
-
 import type { Task, TaskEventCreation } from '@api/schema';
 import { createEmitter, type Unsubscribe } from '@util/emitter';
 
 import type { CoreServices } from '../core/coreServices';
 import type { Command } from '../outbox/command';
+import { getChangeTimestamp, pickChangedFields } from '../outbox/edits';
+import { getPerson } from '../session/profileService';
 import { listTaskChangeItems, type TaskChange, type TaskFields } from './taskChange';
 import { type StatusAction, TARGET_STATUSES } from './taskRules';
 
@@ -23,12 +23,10 @@ export interface TaskActions {
 
 export const UNDO_PERIOD_MS = 5000;
 
-const EDITABLE_FIELD_NAMES = ['title', 'notes', 'dueAt', 'placemarkId', 'machineId', 'assigneeId'] as const;
-
 function getChangedFields(task: Task, fields: TaskFields): Partial<TaskFields> {
-    const changedNames = EDITABLE_FIELD_NAMES.filter((name) => fields[name] !== task[name]);
-    const changedFields = Object.fromEntries(changedNames.map((name) => [name, fields[name]]));
-    return changedNames.includes('assigneeId') ? { ...changedFields, assignee: fields.assignee } : changedFields;
+    const { title, notes, dueAt, placemarkId, machineId, assigneeId, assignee } = fields;
+    const changedFields = pickChangedFields(task, { title, notes, dueAt, placemarkId, machineId, assigneeId });
+    return changedFields.assigneeId ? { ...changedFields, assignee } : changedFields;
 }
 
 function getLinkedIds({ placemarkId, machineId }: Partial<TaskFields>): string[] {
@@ -41,9 +39,6 @@ export function createTaskActions(
 ): TaskActions {
     const creations = createEmitter<Task>();
 
-    /** The estimated server time can lag behind a change that the user has already seen. */
-    const getChangeTime = (task: Task): string => max([clock.getNowMs(), task.updatedAt]).toISOString();
-
     function enqueueEvent(
         task: Task,
         kind: TaskEventCreation['kind'],
@@ -51,7 +46,7 @@ export function createTaskActions(
         holdMs?: number,
     ): Promise<string> {
         const { id, title } = task;
-        const event = { id: platform.device.generateId(), kind, value, at: getChangeTime(task) };
+        const event = { id: platform.device.generateId(), kind, value, at: getChangeTimestamp(clock, task) };
         return command.enqueueItem({ type: 'event', task: { id, title }, event }, { recordId: id, holdMs });
     }
 
@@ -72,7 +67,7 @@ export function createTaskActions(
                 farmId: me.farm.id,
                 farmName: me.farm.name,
                 creatorId: me.user.id,
-                creator: { userId: me.user.id, displayName: me.user.displayName, colour: me.user.colour },
+                creator: getPerson(me.user),
                 machineName: null,
                 status: 'open',
                 commentCount: 0,
@@ -92,8 +87,9 @@ export function createTaskActions(
             const changedFields = getChangedFields(baseTask, fields);
             if (Object.keys(changedFields).length === 0) return;
             const { id, title, updatedAt: baseUpdatedAt } = baseTask;
+            const updatedAt = getChangeTimestamp(clock, baseTask);
             await command.enqueueItem(
-                { type: 'edit', task: { id, title }, changedFields, updatedAt: getChangeTime(baseTask), baseUpdatedAt },
+                { type: 'edit', task: { id, title }, changedFields, updatedAt, baseUpdatedAt },
                 { recordId: id, referencedIds: getLinkedIds(changedFields) },
             );
             retryRefusedCreation(id);

@@ -6,7 +6,6 @@ import type { CoreServices } from '../core/coreServices';
 import type { NotificationService } from '../notifications/notificationService';
 import type { Command } from '../outbox/command';
 import type { CachedCollection } from '../sync/cachedCollection';
-import { createConflictNotices } from './conflictNotices';
 import {
     type CreationChange,
     type EditChange,
@@ -15,7 +14,7 @@ import {
     TASK_CHANGE_ENTITY,
     type TaskChange,
 } from './taskChange';
-import { describeChange } from './taskTexts';
+import { describeChange, joinTypedText, STATUS_LABELS } from './taskTexts';
 import type { TaskTimelines } from './taskTimelines';
 import { buildChangeEntries } from './timelineEntries';
 
@@ -24,8 +23,7 @@ export function defineTaskCommand(
     collection: CachedCollection<Task>,
     timelines: TaskTimelines,
 ): Command<TaskChange> {
-    const { api, outbox, profile } = dependencies;
-    const conflictNotices = createConflictNotices(dependencies);
+    const { api, notifications, outbox, profile } = dependencies;
 
     /** Applies queued reassignments, so that choosing another assignee repairs a create that was refused. */
     function getLatestAssigneeId(task: Task): string {
@@ -49,7 +47,7 @@ export function defineTaskCommand(
             api.PATCH('/tasks/{id}', { params: { path: { id } }, body: { ...fields, updatedAt, baseUpdatedAt } }),
         );
         collection.putRecord(task);
-        if (overwroteChange) conflictNotices.reportOverwrite(task);
+        if (overwroteChange) await notifications.reportOverwrite({ name: task.title, data: { taskId: id } });
     }
 
     async function sendEvent({ task: { id }, event }: EventChange): Promise<void> {
@@ -65,7 +63,10 @@ export function defineTaskCommand(
     async function acceptServerVersion(change: TaskChange): Promise<void> {
         const task = await readResponse(api.GET('/tasks/{id}', { params: { path: { id: change.task.id } } }));
         collection.putRecord(task);
-        conflictNotices.reportRejection(change, task);
+        const subject = { name: task.title, data: { taskId: task.id } };
+        await (change.type === 'edit'
+            ? notifications.reportRejectedEdit(subject, joinTypedText(change.changedFields))
+            : notifications.reportRejectedStatus(subject, STATUS_LABELS[task.status].toLowerCase()));
     }
 
     return outbox.defineCommand<TaskChange>({

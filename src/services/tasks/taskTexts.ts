@@ -1,4 +1,5 @@
 import type { TaskStatus } from '@api/schema';
+import { joinLines } from '@util/text';
 
 import type { ItemDescription } from '../outbox/command';
 import type { TaskChange, TaskFields } from './taskChange';
@@ -12,7 +13,7 @@ export const STATUS_LABELS: Record<TaskStatus, string> = {
 
 /** Returns what the user typed in the editor, or undefined if fields holds no text. */
 export function joinTypedText({ title, notes }: Partial<TaskFields>): string | undefined {
-    return [title, notes].filter(Boolean).join('\n') || undefined;
+    return joinLines(title, notes);
 }
 
 export function describeChange(change: TaskChange): ItemDescription {

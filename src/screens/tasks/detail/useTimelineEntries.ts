@@ -8,6 +8,7 @@ import { useFriends } from '@hooks/useFriends';
 import { useMe } from '@hooks/useMe';
 import { useServices } from '@hooks/useServices';
 import { useMembers } from '@hooks/useTeam';
+import { getPerson } from '@services/session/profileService';
 import { EMPTY_TIMELINE, listStoredEntries } from '@services/tasks/timelineCache';
 import { appendLocalEntries, buildPendingEntries, type TimelineEntry } from '@services/tasks/timelineEntries';
 
@@ -40,7 +41,7 @@ function usePersonResolver(farmId: string): ResolvePerson {
     const friends = useFriends();
     const areListsComplete = farmId === farm?.id && members.length > 0;
     return useMemo(() => {
-        const people = [...members, ...friends, { ...user, userId: user.id }];
+        const people = [...members, ...friends, getPerson(user)];
         const peopleById = new Map<string, Person>(people.map((person) => [person.userId, person]));
         return (userId, cachedPerson) =>
             areListsComplete || userId === user.id ? peopleById.get(userId) : (cachedPerson ?? undefined);
