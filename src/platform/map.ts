@@ -57,6 +57,8 @@ export interface MapSurfaceProps {
     layer: MapLayer;
     isDarkTheme: boolean;
     isInteractive: boolean;
+    /** False while another screen or tab covers the map. */
+    isFocused: boolean;
     /** A change of padding leaves the imagery where it is on the screen. */
     padding: MapPadding;
     /** The cluster index is rebuilt only when the identity of this array changes. */

@@ -1,6 +1,8 @@
 import { type ReactElement, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { Dimensions, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useIsFocused } from '@react-navigation/native';
+
 import { useColors, useIsDarkTheme } from '@hooks/useColors';
 import { useMapLayer } from '@hooks/useMap';
 import { useServices } from '@hooks/useServices';
@@ -48,6 +50,7 @@ export default function MapView({ ref, ...props }: MapViewProps): ReactElement {
     const { isAvailable, Surface } = useServices().platform.map;
     const colors = useColors();
     const isDarkTheme = useIsDarkTheme();
+    const isFocused = useIsFocused();
     const layer = useMapLayer();
     const surfaceRef = useRef<MapSurfaceHandle>(null);
     const [isReady, setIsReady] = useState(false);
@@ -89,6 +92,7 @@ export default function MapView({ ref, ...props }: MapViewProps): ReactElement {
                     layer={layer}
                     isDarkTheme={isDarkTheme}
                     isInteractive={isInteractive}
+                    isFocused={isFocused}
                     padding={padding}
                     clusteredMarkers={clusteredMarkers}
                     renderCluster={(cluster) => (

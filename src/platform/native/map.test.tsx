@@ -10,7 +10,7 @@ import { createRef } from 'react';
 import { Dimensions, Platform, Text } from 'react-native';
 
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import MapView, { MapMarker } from 'react-native-maps';
+import MapView, { Callout, MapMarker } from 'react-native-maps';
 import Supercluster from 'supercluster';
 
 import packageJson from '../../../package.json';
@@ -44,6 +44,7 @@ function renderMap(initialProps: Partial<MapSurfaceProps> = {}) {
         layer: 'satellite' as const,
         isDarkTheme: false,
         isInteractive: true,
+        isFocused: true,
         padding: { top: 24, bottom: 200 },
         clusteredMarkers: [],
         renderCluster: jest.fn(({ id, markerCount }: MapCluster) => (
@@ -62,6 +63,10 @@ function renderMap(initialProps: Partial<MapSurfaceProps> = {}) {
     return { ...props, updateProps };
 }
 
+function getMapInstance() {
+    return screen.UNSAFE_getByType(MapView).instance;
+}
+
 function getMarkerTitles() {
     return getNativeMarkers()
         .map((marker) => marker.props.title)
@@ -69,7 +74,7 @@ function getMarkerTitles() {
 }
 
 function getMarkerRootView() {
-    return getNativeMarkers()[0].findByProps({ collapsable: false });
+    return getNativeMarkers()[0].findAllByProps({ collapsable: false })[0];
 }
 
 afterEach(() => jest.clearAllMocks());
@@ -125,25 +130,54 @@ describe('map', () => {
         expect(getNativeMap().props).toMatchObject({ scrollEnabled: false, zoomEnabled: false });
     });
 
-    test('a change of theme mounts a new map in that style', () => {
-        const { updateProps } = renderMap();
-        const lightMap = screen.UNSAFE_getByType(MapView).instance;
+    test("the dark theme is the map's interface style", () => {
+        renderMap({ isDarkTheme: true });
 
-        updateProps({ isDarkTheme: true });
-
-        expect(screen.UNSAFE_getByType(MapView).instance === lightMap).toBe(false);
         expect(getNativeMap().props.userInterfaceStyle).toBe('dark');
     });
 
-    test('a change of theme keeps the visible region', () => {
-        const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion').mockImplementation();
+    test.each([
+        ['a change of theme', [{ isDarkTheme: true }]],
+        ['a return to its screen', [{ isFocused: false }, { isFocused: true }]],
+    ])('%s mounts a new map only on Android', (_, changes) => {
+        const { updateProps } = renderMap();
+        const firstMap = getMapInstance();
+
+        changes.forEach(updateProps);
+
+        expect(getMapInstance() !== firstMap).toBe(Platform.OS === 'android');
+    });
+
+    test('it stays mounted while another screen opens over it', () => {
+        const { updateProps } = renderMap();
+        const firstMap = getMapInstance();
+
+        updateProps({ isFocused: false });
+
+        expect(getMapInstance() === firstMap).toBe(true);
+    });
+
+    test('a new map starts at the last region', () => {
         const { updateProps } = renderMap();
         emitCameraIdle(REGION);
 
         updateProps({ isDarkTheme: true });
+
+        expect(getNativeMap().props.initialRegion).toEqual(REGION);
+    });
+
+    test('a camera move right after a return to its screen reaches a map that is ready', () => {
+        const readyStates: boolean[] = [];
+        jest.spyOn(MapView.prototype, 'setCamera').mockImplementation(() => {
+            readyStates.push(getMapInstance().state.isReady);
+        });
+        const { ref, updateProps } = renderMap({ isFocused: false });
+        updateProps({ isFocused: true });
+
+        ref.current?.moveCamera({ center: CENTER }, false);
         emitMapReady();
 
-        expect(animateToRegion).toHaveBeenCalledWith(REGION, 0);
+        expect(readyStates).toEqual([true]);
     });
 
     test('more bottom padding moves the center north by half of it, which keeps the imagery in place', () => {
@@ -230,6 +264,24 @@ describe('marker', () => {
         expect(getMarkerRootView().props.style).toEqual({ width: 40, height: 50 });
     });
 
+    test('its callout has a child, without which Android would display the title', () => {
+        renderMap({ children: <Marker {...createMarker('Tom')} /> });
+
+        expect(screen.UNSAFE_getByType(Callout).props).toMatchObject({
+            tooltip: true,
+            children: { props: { collapsable: false } },
+        });
+    });
+
+    test('a change of zIndex mounts a new marker', () => {
+        const { updateProps } = renderMap({ children: <Marker {...createMarker('Tom')} zIndex={5} /> });
+        const firstMarker = screen.UNSAFE_getByType(MapMarker).instance;
+
+        updateProps({ children: <Marker {...createMarker('Tom')} zIndex={6} /> });
+
+        expect(screen.UNSAFE_getByType(MapMarker).instance === firstMarker).toBe(false);
+    });
+
     test('it tracks view changes only until its first layout', () => {
         jest.spyOn(MapMarker.prototype, 'redraw').mockImplementation();
         renderMap({ children: <Marker {...createMarker('Tom')} /> });
@@ -266,6 +318,12 @@ describe('marker', () => {
 });
 
 describe('line', () => {
+    test('a line is not positioned, so its zIndex does not reorder the native views', () => {
+        renderMap({ children: <Polyline {...LINE} /> });
+
+        expect(getNativePolylines()[0]).toHaveStyle({ position: 'static' });
+    });
+
     test('a line with onPress is tappable', () => {
         renderMap({ children: <Polyline {...LINE} onPress={jest.fn()} /> });
 

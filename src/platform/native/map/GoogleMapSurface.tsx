@@ -3,6 +3,7 @@ import { Dimensions, StyleSheet } from 'react-native';
 
 import ClusteredMapView from 'react-native-map-clustering';
 import {
+    type Camera,
     type default as MapView,
     type Details,
     type MapPressEvent,
@@ -15,27 +16,34 @@ import { CLUSTER_OPTIONS, type MapSurfaceProps } from '../../map';
 import { type ClusterFeature, createMapCluster } from '../../mapCluster';
 import { convertFromLatLng, convertToLatLng, convertToRegion } from './conversions';
 import { createMapChildren, UnclusteredContentContext } from './mapChildren';
+import { useNativeMapKey } from './useNativeMapKey';
 import { useStableRegion } from './useStableRegion';
 
 export default function GoogleMapSurface({ ref, ...props }: MapSurfaceProps): ReactElement {
-    const { initialCamera, layer, isDarkTheme, isInteractive, padding, clusteredMarkers } = props;
+    const { initialCamera, layer, isDarkTheme, isInteractive, isFocused, padding, clusteredMarkers } = props;
     const mapRef = useRef<MapView>(null);
     const clusterIndexRef = useRef<Supercluster>(null);
     const stableRegion = useStableRegion(mapRef, padding);
-    const [initialRegion] = useState(() => convertToRegion(initialCamera, Dimensions.get('window').width));
+    // A native map reads initialRegion once, so a new one starts where the previous one came to rest.
+    const [idleRegion, setIdleRegion] = useState(() => convertToRegion(initialCamera, Dimensions.get('window').width));
     const mapChildren = useMemo(() => createMapChildren(clusteredMarkers), [clusteredMarkers]);
-    const interfaceStyle = isDarkTheme ? 'dark' : 'light';
+    const mapKey = useNativeMapKey(isDarkTheme, isFocused);
+    const readyMapKeyRef = useRef<number>(null);
+    const pendingCameraRef = useRef<Partial<Camera>>(null);
 
     useImperativeHandle(ref, () => ({
         moveCamera({ center, zoom }, isAnimated) {
             const camera = { center: convertToLatLng(center), zoom };
-            if (isAnimated) mapRef.current?.animateCamera(camera);
+            if (readyMapKeyRef.current !== mapKey) pendingCameraRef.current = camera;
+            else if (isAnimated) mapRef.current?.animateCamera(camera);
             else mapRef.current?.setCamera(camera);
         },
     }));
 
     function handleMapReady(): void {
-        stableRegion.restoreRegion();
+        readyMapKeyRef.current = mapKey;
+        if (pendingCameraRef.current) mapRef.current?.setCamera(pendingCameraRef.current);
+        pendingCameraRef.current = null;
         props.onReady();
     }
 
@@ -52,6 +60,7 @@ export default function GoogleMapSurface({ ref, ...props }: MapSurfaceProps): Re
 
     function handleRegionChangeComplete(region: Region): void {
         stableRegion.recordMoveEnd(region);
+        setIdleRegion(region);
         props.onCameraIdle?.(convertFromLatLng(region));
     }
 
@@ -62,13 +71,12 @@ export default function GoogleMapSurface({ ref, ...props }: MapSurfaceProps): Re
     return (
         <UnclusteredContentContext value={props.children}>
             <ClusteredMapView
-                // Android reads userInterfaceStyle only when it creates the map.
-                key={interfaceStyle}
+                key={mapKey}
                 ref={mapRef}
                 provider={PROVIDER_GOOGLE}
                 style={StyleSheet.absoluteFill}
-                userInterfaceStyle={interfaceStyle}
-                initialRegion={initialRegion}
+                userInterfaceStyle={isDarkTheme ? 'dark' : 'light'}
+                initialRegion={idleRegion}
                 mapType={layer === 'satellite' ? 'hybrid' : 'standard'}
                 mapPadding={{ ...padding, left: 0, right: 0 }}
                 paddingAdjustmentBehavior='never'

@@ -6,8 +6,13 @@ import { Callout, type MapMarker, Marker } from 'react-native-maps';
 import type { MapMarkerProps } from '../../map';
 import { convertToLatLng } from './conversions';
 
-/** Google draws a marker as an image of its view, and redraws it on every frame while tracksViewChanges is true. */
+/** Android reads zIndex only when it creates the marker. */
 export default function GoogleMarker(props: MapMarkerProps): ReactElement {
+    return <RasterizedMarker key={props.zIndex} {...props} />;
+}
+
+/** Google draws a marker as an image of its view, and redraws it on every frame while tracksViewChanges is true. */
+function RasterizedMarker(props: MapMarkerProps): ReactElement {
     const { position, width, height, anchor, accessibilityLabel, appearanceKey, zIndex, onPress, children } = props;
     const markerRef = useRef<MapMarker>(null);
     const [isLaidOut, setIsLaidOut] = useState(false);
@@ -31,7 +36,10 @@ export default function GoogleMarker(props: MapMarkerProps): ReactElement {
                 {children}
             </View>
             {/* Screen readers announce the title. An invisible callout keeps a tap from displaying it. */}
-            <Callout tooltip style={styles.callout} />
+            <Callout tooltip>
+                {/* Android replaces a callout that has no child with the default one. */}
+                <View collapsable={false} style={styles.callout} />
+            </Callout>
         </Marker>
     );
 }

@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Polyline } from 'react-native-maps';
 
@@ -18,6 +19,7 @@ export default function GooglePolyline(props: MapPolylineProps): ReactElement | 
             lineCap='round'
             lineJoin='round'
             zIndex={zIndex}
+            style={styles.line}
             accessibilityLabel={accessibilityLabel}
             tappable={onPress !== undefined}
             onPress={(event) => {
@@ -28,3 +30,9 @@ export default function GooglePolyline(props: MapPolylineProps): ReactElement | 
         />
     );
 }
+
+const styles = StyleSheet.create({
+    // React Native reinserts positioned views to order them by zIndex, and Android resets a reinserted line to its
+    // first coordinates.
+    line: { position: 'static' },
+});

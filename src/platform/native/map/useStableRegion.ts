@@ -10,11 +10,9 @@ import { getCenterOffset, type MapPadding } from '../../map';
 interface StableRegion {
     recordMoveStart(): void;
     recordMoveEnd(region: Region): void;
-    /** Shows the last recorded region on a newly mounted map. */
-    restoreRegion(): void;
 }
 
-/** Keeps the imagery in place when the map is remounted for another theme, and when its padding changes. */
+/** Keeps the imagery in place when the map's padding changes. */
 export function useStableRegion(mapRef: RefObject<MapView | null>, padding: MapPadding): StableRegion {
     const centerOffset = getCenterOffset(padding);
     const lastIdleStateRef = useRef<{ region: Region; centerOffset: number }>(null);
@@ -37,9 +35,6 @@ export function useStableRegion(mapRef: RefObject<MapView | null>, padding: MapP
         recordMoveEnd(region) {
             isMovingRef.current = false;
             lastIdleStateRef.current = { region, centerOffset };
-        },
-        restoreRegion() {
-            if (lastIdleStateRef.current) mapRef.current?.animateToRegion(lastIdleStateRef.current.region, 0);
         },
     };
 }
