@@ -48,6 +48,8 @@ describe('the resolved native configuration', () => {
             NSPhotoLibraryUsageDescription: expect.stringContaining('Headland'),
             NSLocationWhenInUseUsageDescription: expect.stringContaining('Headland'),
             NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringContaining('Headland'),
+            // The app never asks for this one, but an upload without its text is rejected.
+            NSMotionUsageDescription: expect.stringContaining('Headland does not'),
             // A build phase of expo-dev-client removes this one from a release.
             NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
         });
@@ -61,8 +63,8 @@ describe('the resolved native configuration', () => {
         expect(ios.infoPlist.GMSApiKey).toBe('ios-key');
     });
 
-    test("iOS shares passkeys with the server's domain", () => {
-        expect(ios.entitlements['com.apple.developer.associated-domains']).toEqual(['webcredentials:farm.example']);
+    test("the only iOS entitlement shares passkeys with the server's domain", () => {
+        expect(ios.entitlements).toEqual({ 'com.apple.developer.associated-domains': ['webcredentials:farm.example'] });
     });
 
     // CAMERA, POST_NOTIFICATIONS and the network state come from the libraries' manifests, which Gradle merges later.

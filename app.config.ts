@@ -1,4 +1,5 @@
-import { AndroidConfig, type ConfigPlugin, withGradleProperties } from 'expo/config-plugins';
+import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, type ConfigPlugin, withEntitlementsPlist, withGradleProperties } from 'expo/config-plugins';
 
 const BRAND_COLOR = '#125A35';
 const APPLICATION_ID = 'app.headland.mobile';
@@ -30,9 +31,16 @@ const withAsyncStorageSize: ConfigPlugin = (expoConfig) =>
         ),
     }));
 
+// expo-notifications always adds this entitlement. Every notification is local, and a free Apple account cannot sign it.
+const withoutPushEntitlement: ConfigPlugin = (expoConfig) =>
+    withEntitlementsPlist(expoConfig, (entitlementsConfig) => {
+        delete entitlementsConfig.modResults['aps-environment'];
+        return entitlementsConfig;
+    });
+
 if (process.env.APP_VARIANT === 'release') validateReleaseSettings();
 
-export default withAsyncStorageSize({
+const config: ExpoConfig = {
     name: 'Headland',
     slug: 'headland',
     scheme: 'headland',
@@ -74,7 +82,8 @@ export default withAsyncStorageSize({
                 locationAlwaysAndWhenInUsePermission:
                     'While sharing is on, Headland keeps your team up to date and records machine tracks with the app closed.',
                 locationAlwaysPermission: false,
-                motionUsagePermission: false,
+                // expo-location links Core Motion, and App Store Connect rejects such a build without this text.
+                motionUsagePermission: 'Headland does not read your motion or fitness activity.',
                 isIosBackgroundLocationEnabled: true,
                 isAndroidBackgroundLocationEnabled: true,
                 isAndroidForegroundServiceEnabled: true,
@@ -97,4 +106,6 @@ export default withAsyncStorageSize({
         'expo-image',
         '@react-native-community/datetimepicker',
     ],
-});
+};
+
+export default withoutPushEntitlement(withAsyncStorageSize(config));
