@@ -59,6 +59,10 @@ describe('the resolved native configuration', () => {
         expect(ios.infoPlist.UIBackgroundModes.sort()).toEqual(['fetch', 'location', 'processing']);
     });
 
+    test('iOS uses the scene life cycle, which Xcode 27 requires', () => {
+        expect(ios.infoPlist.UIApplicationSceneManifest).toHaveProperty('UISceneConfigurations');
+    });
+
     test('iOS has its Maps key', () => {
         expect(ios.infoPlist.GMSApiKey).toBe('ios-key');
     });

@@ -73,6 +73,8 @@ const config: ExpoConfig = {
         ],
     },
     plugins: [
+        // A build with Xcode 27 or later crashes at launch without the scene life cycle.
+        ['expo-build-properties', { ios: { enableSceneSupport: true } }],
         ['react-native-maps', { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
         [
             'expo-location',
