@@ -35,7 +35,12 @@ export default function EmptyState({
     children,
 }: EmptyStateProps): ReactElement {
     return (
-        <ScrollView contentContainerStyle={styles.content}>
+        // Inside a list or sheet, this view must take neither the drag nor the first tap while the keyboard is open.
+        <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps='handled'
+            contentContainerStyle={styles.content}
+        >
             <View aria-hidden style={styles.picture}>
                 <IconTile icon={icon} tone={tone} size={136} iconSize={60} isRound />
                 {decorations.map((decoration, index) => (

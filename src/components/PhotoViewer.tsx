@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Modal, StatusBar, StyleSheet, View } from 'react-native';
 
+import { useIsFocused } from '@react-navigation/native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,15 +18,19 @@ interface PhotoViewerProps {
     onClose(): void;
 }
 
-/** Shows photos on the whole screen for as long as it is mounted. It is dark in both themes. */
+/** Shows photos on the whole screen while it is mounted and its screen is focused. It is dark in both themes. */
 export default function PhotoViewer({
     photoIds,
     initialIndex = 0,
     title = 'Photo',
     onClose,
-}: PhotoViewerProps): ReactElement {
+}: PhotoViewerProps): ReactElement | null {
     const insets = useSafeAreaInsets();
     const [selectedIndex, setSelectedIndex] = useState(initialIndex);
+    const isFocused = useIsFocused();
+    // A tap on a notification opens another screen without closing the viewer.
+    if (!isFocused) return null;
+
     const lastIndex = photoIds.length - 1;
     // Someone else can remove a photo while the viewer is open.
     const index = Math.max(0, Math.min(selectedIndex, lastIndex));

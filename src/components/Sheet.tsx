@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@hooks/useBackButton';
 import { SPACING } from '@util/theme';
 
-import { SHEET_HANDLE_HEIGHT, SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
+import { ModalSheetContainer, SHEET_HANDLE_HEIGHT, SheetBackdrop, SheetBackground, SheetHandle } from './SheetParts';
 
 interface SheetProps {
     /** Called when the user swipes the sheet away, taps the backdrop or presses Android's back button. */
@@ -69,12 +69,13 @@ function OpenSheet({
             accessibilityLabel={null}
             stackBehavior='push'
             maxDynamicContentSize={maxHeight}
+            containerComponent={hasBackdrop ? ModalSheetContainer : undefined}
             backdropComponent={hasBackdrop ? SheetBackdrop : undefined}
             backgroundComponent={SheetBackground}
             handleComponent={SheetHandle}
             onDismiss={handleDismiss}
         >
-            <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
+            <BottomSheetScrollView keyboardShouldPersistTaps='handled' keyboardDismissMode='on-drag'>
                 <View
                     onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
                     onAccessibilityEscape={onClose}

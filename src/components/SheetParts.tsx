@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import {
@@ -47,7 +47,17 @@ export function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
     );
 }
 
+/** Keeps VoiceOver from reading the screen behind the backdrop. */
+export function ModalSheetContainer({ children }: PropsWithChildren): ReactElement {
+    return (
+        <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+            {children}
+        </View>
+    );
+}
+
 const styles = StyleSheet.create({
+    container: { pointerEvents: 'box-none' },
     handle: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
     indicator: { width: 40, height: 5, borderRadius: RADII.pill },
     background: { borderRadius: RADII.sheet, boxShadow: FLOATING_SHADOW, pointerEvents: 'none' },

@@ -1,4 +1,4 @@
-import { StatusBar, useColorScheme } from 'react-native';
+import { Keyboard, StatusBar, useColorScheme } from 'react-native';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
@@ -24,6 +24,16 @@ test('an unreachable server shows "No connection, try again"', async () => {
     submitEmail('anna@example.test');
 
     expect(await screen.findByText('No connection, try again')).toBeOnTheScreen();
+});
+
+test('the keyboard closes while the code is requested', async () => {
+    await renderApp({ me: null, routes: { 'POST /auth/code/request': () => new Promise(() => {}) } });
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await act(async () => submitEmail('anna@example.test'));
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+    expect(screen.queryByLabelText('6-digit code')).toBeNull();
 });
 
 test('a wrong code shows the remaining attempts', async () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
@@ -43,6 +43,8 @@ export default function SignInScreen(): ReactElement {
     });
 
     const requestCode = handleSubmit(async ({ email }) => {
+        // The next screen makes room only for a keyboard that opens after it is mounted.
+        Keyboard.dismiss();
         try {
             await session.requestCode(email);
             navigation.navigate('SignInCode', { email });
