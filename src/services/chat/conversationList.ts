@@ -18,20 +18,10 @@ export interface ConversationList {
 export function createConversationList(core: CoreServices): ConversationList {
     const { api, lifecycle, profile, socket, sync } = core;
     let joinedIds = new Set<string>();
-    // The collection ignores the fetched version of a record that changed during the fetch, so it is fetched again.
-    let hasChangedDuringFetch = false;
-
-    sync.addFetcher('conversations', async () => {
-        hasChangedDuringFetch = false;
-    });
     const collection = createCachedCollection<Conversation>(core, {
         name: 'conversations',
         getId: (conversation) => conversation.id,
         fetchPage: ({ headers }) => api.GET('/conversations', { headers }),
-    });
-    sync.addFetcher('conversations', async () => {
-        if (hasChangedDuringFetch) refreshList();
-        await joinRooms();
     });
 
     const getConversation = (id: string): Conversation | undefined => collection.store.getState().recordsById[id];
@@ -48,25 +38,21 @@ export function createConversationList(core: CoreServices): ConversationList {
         refreshList();
     }
 
-    function updateConversation(conversation: Conversation): void {
-        hasChangedDuringFetch = true;
-        collection.putRecord(conversation);
-    }
-
     function applyMessage(message: Message): void {
         const conversation = getConversation(message.conversationId);
         if (!conversation || message.seq > conversation.lastSeq + 1) return refreshList();
         if (message.seq <= conversation.lastSeq) return;
         const unreadCount = conversation.unreadCount + (message.senderId === profile.getUserId() ? 0 : 1);
-        updateConversation({ ...conversation, lastSeq: message.seq, lastMessage: message, unreadCount });
+        collection.putRecord({ ...conversation, lastSeq: message.seq, lastMessage: message, unreadCount });
     }
 
     function applyReadState({ conversationId, lastSeq, readSeq, unreadCount }: ReadState): void {
         const conversation = getConversation(conversationId);
         if (conversation?.lastSeq !== lastSeq) return refreshList();
-        if (readSeq > conversation.readSeq) updateConversation({ ...conversation, readSeq, unreadCount });
+        if (readSeq > conversation.readSeq) collection.putRecord({ ...conversation, readSeq, unreadCount });
     }
 
+    sync.addFetcher('conversations', joinRooms);
     socket.addEventListener('conversation:read', applyReadState);
     lifecycle.connected.addListener(() => {
         joinedIds = new Set();
@@ -83,7 +69,7 @@ export function createConversationList(core: CoreServices): ConversationList {
             if (cachedConversation) return cachedConversation.id;
             const { userId } = target.recipient;
             const conversation = await readResponse(api.POST('/conversations', { body: { userId } }));
-            if (!getConversation(conversation.id)) updateConversation(conversation);
+            if (!getConversation(conversation.id)) collection.putRecord(conversation);
             return conversation.id;
         },
     };

@@ -99,11 +99,23 @@ test('a response does not undo events that arrived during its request', async ()
     server.beforeReply.mockImplementationOnce(() => {
         collection.putRecord({ id: 'a', version: 2 });
         collection.removeRecord('b');
+        server.records = [{ id: 'a', version: 2 }];
     });
 
     await refreshRecords();
 
     expect(getRecords()).toEqual({ a: { id: 'a', version: 2 } });
+});
+
+test('a reply that arrives during a refresh does not hide a newer version in its response', async () => {
+    const { server, collection, getRecords, refreshRecords } = createFixture(['a']);
+    server.records[0].version = 3;
+    server.beforeReply.mockImplementationOnce(() => collection.putRecord({ id: 'a', version: 2 }));
+
+    await refreshRecords();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getRecords().a.version).toBe(3);
 });
 
 test('an outdated reply does not replace a newer record', () => {

@@ -73,6 +73,10 @@ export function createCachedCollection<Item>(
         return { etag: response.etag, recordIds: items.map(getId), nextCursor: response.data.nextCursor ?? undefined };
     }
 
+    function isKnownOlder(incoming: Item | undefined, stored: Item | undefined): boolean {
+        return Boolean(incoming && stored && isOutdated?.(incoming, stored));
+    }
+
     function storeFetchedRecords(records: Map<string, Item>, fetchedPages: PageVersion[]): void {
         const state = store.getState();
         const conflictingIds = [...idsChangedDuringFetch].filter(
@@ -90,6 +94,9 @@ export function createCachedCollection<Item>(
             pages: invalidatePages(fetchedPages, conflictingIds),
         };
         if (!isEqual(nextState, state)) store.setState(nextState);
+        // The ignored version of a record may be the newer one, which only another fetch can tell.
+        const needsRefetch = conflictingIds.some((id) => !isKnownOlder(records.get(id), state.recordsById[id]));
+        if (needsRefetch) void sync.refreshCollection(name);
     }
 
     sync.addFetcher(name, async () => {
@@ -113,7 +120,7 @@ export function createCachedCollection<Item>(
             const id = getId(record);
             const { recordsById, pages } = store.getState();
             const stored = recordsById[id];
-            if (stored && (isEqual(record, stored) || isOutdated?.(record, stored))) return;
+            if (isEqual(record, stored) || isKnownOlder(record, stored)) return;
             idsChangedDuringFetch.add(id);
             store.setState({ recordsById: { ...recordsById, [id]: record }, pages: invalidatePages(pages, [id]) });
         },
