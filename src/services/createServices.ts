@@ -40,8 +40,8 @@ export function createServices(platform: AppPlatform): Services {
     const core = createCoreServices(platform);
     const runtime = createRuntime(core);
     const team = createTeamService(core);
-    const friends = createFriendService(core);
     const photos = createPhotoService(core);
+    const friends = createFriendService({ ...core, photos });
     const tracks = createTrackService(core);
     const notifications = createNotificationService({ ...core, runtime });
     const machines = createMachineService({ ...core, notifications });

@@ -2,6 +2,7 @@ import { readDeletionResponse, readResponse } from '@api/httpClient';
 import type { Friendship } from '@api/schema';
 
 import type { CoreServices } from '../core/coreServices';
+import type { PhotoService } from '../photos/photoService';
 import { type CachedCollection, createCachedCollection } from '../sync/cachedCollection';
 
 /** The friendships of the user's farm and those in which the user is the provider. Every change needs a connection. */
@@ -14,12 +15,21 @@ export interface FriendService {
     endFriendship(id: string): Promise<void>;
 }
 
-export function createFriendService(core: CoreServices): FriendService {
-    const { api } = core;
+export function createFriendService(core: CoreServices & { photos: PhotoService }): FriendService {
+    const { api, photos, profile } = core;
     const friendships = createCachedCollection<Friendship>(core, {
         name: 'friendships',
         getId: (friendship) => friendship.id,
         fetchPage: ({ headers }) => api.GET('/friendships', { headers }),
+    });
+
+    // A removed friend must not keep the photos of the farm's tasks.
+    friendships.store.subscribe(({ recordsById }, previousState) => {
+        const hasLostFarm = Object.values(previousState.recordsById).some(
+            ({ id, providerUserId, status }) =>
+                !recordsById[id] && status === 'accepted' && providerUserId === profile.getUserId(),
+        );
+        if (hasLostFarm) void photos.clearImageCache();
     });
 
     return {
