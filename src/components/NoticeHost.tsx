@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +7,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useAccessEndListener } from '@hooks/useAccessEndListener';
 import { useColors } from '@hooks/useColors';
 import { useServices } from '@hooks/useServices';
-import type { Notice } from '@services/core/notices';
+import { addNotice, type Notice } from '@services/core/notices';
 import { SIZES, SPACING } from '@util/theme';
 
 import AppText from './AppText';
@@ -33,15 +33,28 @@ const TOAST_CONFIG: ToastConfig = {
 export default function NoticeHost(): ReactElement {
     const { notices } = useServices();
     const insets = useSafeAreaInsets();
+    const [[currentNotice], setPendingNotices] = useState<Notice[]>([]);
 
-    useEffect(() => notices.addListener(showToast), [notices]);
-    useAccessEndListener(Toast.hide);
+    useEffect(
+        () => notices.addListener((notice) => setPendingNotices((pending) => addNotice(pending, notice))),
+        [notices],
+    );
+    useEffect(() => {
+        if (!currentNotice) return;
+        showToast(currentNotice, () =>
+            setPendingNotices((pending) => pending.filter((notice) => notice !== currentNotice)),
+        );
+    }, [currentNotice]);
+    useAccessEndListener(() => {
+        setPendingNotices([]);
+        Toast.hide();
+    });
 
     return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.s} />;
 }
 
-function showToast(notice: Notice): void {
-    Toast.show({ type: 'notice', props: notice, visibilityTime: notice.durationMs ?? DEFAULT_DURATION_MS });
+function showToast(notice: Notice, onHide: () => void): void {
+    Toast.show({ type: 'notice', props: notice, visibilityTime: notice.durationMs ?? DEFAULT_DURATION_MS, onHide });
     AccessibilityInfo.announceForAccessibility(notice.title);
 }
 

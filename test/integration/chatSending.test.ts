@@ -15,6 +15,7 @@ import {
     sendText,
 } from '@test/support/chat';
 import { type Phone, restartApp, startPhone, waitForSynchronization } from '@test/support/phone';
+import { enqueueChange } from '@test/support/unsentChange';
 import { waitUntil } from '@test/support/waitUntil';
 
 /** After every intervalCount messages, the server stores the message but the connection drops before the reply. */
@@ -147,6 +148,31 @@ test('a message is sent over HTTP while there is no socket', async () => {
     await phone.outbox.sendDueItems();
 
     expect(getShownMessages(phone, farm.id)).toMatchObject([{ seq: 1, deliveryState: undefined }]);
+});
+
+test('a message in the background does not wait for a socket that no longer answers', async () => {
+    const { tom, farm } = await createTeam();
+    const phone = await startPhone(tom);
+    await phone.platform.device.setForeground(false);
+    jest.spyOn(phone.socket, 'emitEvent').mockReturnValue(new Promise(() => {}));
+
+    await sendText(phone, farm.id, 'Hello');
+
+    await waitUntil(() => expect(getCachedSeqs(phone, farm.id)).toEqual([1]));
+});
+
+test('discarding an unsent placemark also discards the message that shares it', async () => {
+    const { tom, farm } = await createTeam();
+    const phone = await startPhone(tom);
+    phone.platform.network.setOnline(false);
+    await enqueueChange(phone);
+    const [{ id: itemId, recordId: placemarkId }] = phone.outbox.store.getState().items;
+    await phone.chat.sendMessage(getChat(phone, farm.id), { kind: 'placemark', placemarkId });
+    await phone.outbox.sendDueItems();
+
+    await phone.outbox.discardItem(itemId);
+
+    expect(getShownMessages(phone, farm.id)).toEqual([]);
 });
 
 test('a draft with two photos becomes two photo messages with one caption', async () => {

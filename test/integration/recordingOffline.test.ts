@@ -6,7 +6,7 @@ import { getRecordedSession } from '@services/recording/recording';
 import { createReading } from '@test/fakes/location';
 import { driveNorth, getLineExtentM, getRecording, reconnectPhone, startDriving } from '@test/support/driving';
 import { fetchSession } from '@test/support/machines';
-import { type Phone, recordNotices, restartApp } from '@test/support/phone';
+import { type Phone, recordNotices, restartApp, waitForSynchronization } from '@test/support/phone';
 import { waitUntil } from '@test/support/waitUntil';
 
 /** Tom starts offline, and reconnects after Maria has started the same machine. */
@@ -66,6 +66,18 @@ test('discarding an unsent session ends its recording', async () => {
     await phone.outbox.discardItem(phone.outbox.store.getState().items[0]!.id);
 
     expect(getRecording(phone)).toBeNull();
+});
+
+test('a track whose recording is ended by an expired token is uploaded whole after the next sign-in', async () => {
+    const { anna, tom, phone, sessionId } = await startDriving({ isOnline: false });
+    await driveNorth(phone, 1000);
+    await phone.session.expireSession();
+    phone.platform.network.setOnline(true);
+
+    await phone.session.startSession(tom);
+    await waitForSynchronization(phone);
+
+    expect(await fetchSession(anna, sessionId)).toMatchObject({ state: 'ended', distanceM: expect.closeTo(1000) });
 });
 
 test('if the machine proves to be in use, the driver is told once and recording goes on', async () => {

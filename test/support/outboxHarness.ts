@@ -16,7 +16,7 @@ export function createApiError(code: string) {
 /** An outbox with one command per queue, whose payload is a name. It requires fake timers. */
 export function createOutboxHarness(storedEntries: Iterable<[string, string]> = []) {
     const storage = createFakeStorage(storedEntries);
-    const session = { userId: 'anna' as string | null };
+    const session = { isSignedIn: true };
     const sendPayload = jest.fn(async (_name: string) => {});
     const releasePayload = jest.fn(async (_name: string) => {});
     const flushChanges = jest.fn(async () => {});
@@ -25,7 +25,8 @@ export function createOutboxHarness(storedEntries: Iterable<[string, string]> = 
         cache: { flushChanges },
         generateId: randomUUID,
         getTimestamp: () => new Date().toISOString(),
-        getUserId: () => session.userId,
+        getUserId: () => 'anna',
+        isSignedIn: () => session.isSignedIn,
     });
     const commands = new Map(
         QUEUE_NAMES.map((queue) => [

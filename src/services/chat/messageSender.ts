@@ -34,13 +34,22 @@ export function isMessageItem(item: OutboxItem): item is OutboxItem<MessagePaylo
 }
 
 export function createMessageSender(
-    { api, clock, outbox, photos, platform, profile, socket }: CoreServices & { photos: PhotoService },
+    {
+        api,
+        clock,
+        isSocketReliable,
+        outbox,
+        photos,
+        platform,
+        profile,
+        socket,
+    }: CoreServices & { photos: PhotoService },
     conversations: ConversationList,
     storeMessage: (message: Message) => void,
 ): SendMessage {
     async function transmitMessage(creation: MessageCreation): Promise<Message> {
-        // A background task has no socket, and a message that waited for one would block the whole queue.
-        if (!socket.isConnected()) return readResponse(api.POST('/messages', { body: creation }));
+        // A message that waited for a socket would block the whole queue.
+        if (!isSocketReliable()) return readResponse(api.POST('/messages', { body: creation }));
         return (await socket.emitEvent('message:send', creation)) as Message;
     }
 
@@ -69,9 +78,10 @@ export function createMessageSender(
             placemarkId: input.kind === 'placemark' ? input.placemarkId : null,
             createdAt: clock.getTimestamp(),
         };
+        const referencedIds = content.placemarkId ? [content.placemarkId] : [];
         await command.enqueueItem(
             { target, chatTitle: title, content },
-            { recordId: id, createsRecord: true, orderKey: key },
+            { recordId: id, referencedIds, createsRecord: true, orderKey: key },
         );
         if (input.kind === 'photo') await photos.enqueueUpload(input.photo, { ownerType: 'message', ownerId: id });
     };

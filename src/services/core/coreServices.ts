@@ -21,6 +21,8 @@ export interface CoreServices {
     /** Returns a client like api with another timeout, for uploads and background tasks. */
     createApiClient(timeoutMs: number): HttpClient;
     socket: SocketClient;
+    /** False in the background, where Android suspends the timers that would detect a dead connection. */
+    isSocketReliable(): boolean;
     /** isOffline is true from a failed connection attempt until the socket connects. */
     connectionStore: StoreApi<{ isOffline: boolean }>;
     cache: Cache;
@@ -75,7 +77,8 @@ export function createCoreServices(platform: AppPlatform): CoreServices {
         cache,
         generateId: device.generateId,
         getTimestamp: clock.getTimestamp,
-        getUserId: () => (isSignedIn() ? profile.getUserId() : null),
+        getUserId: profile.getUserId,
+        isSignedIn,
     });
     const session = createSessionService({ platform, api, cache, credentials, profile, outbox, lifecycle });
 
@@ -84,6 +87,7 @@ export function createCoreServices(platform: AppPlatform): CoreServices {
         api,
         createApiClient,
         socket,
+        isSocketReliable: () => socket.isConnected() && device.isInForeground(),
         connectionStore,
         cache,
         clock,

@@ -8,6 +8,8 @@ export interface Lifecycle {
     /** The user opened the app or returned to it. */
     enteredForeground: Emitter;
     enteredBackground: Emitter;
+    /** The system started the periodic background task, which ends when the listeners have finished. */
+    periodicTaskStarted: Emitter;
     /** The socket connected. A resynchronization starts at the same time. */
     connected: Emitter;
     sessionStarted: Emitter;
@@ -24,6 +26,7 @@ export function createLifecycle(): Lifecycle {
         restored: createEmitter(),
         enteredForeground: createEmitter(),
         enteredBackground: createEmitter(),
+        periodicTaskStarted: createEmitter(),
         connected: createEmitter(),
         sessionStarted: createEmitter(),
         sessionEnding: createEmitter(),

@@ -7,6 +7,8 @@ export interface Notice {
     text?: string;
     action?: { label: string; onPress(): void };
     durationMs?: number;
+    /** If true, it waits for earlier queued notices, and no later notice replaces it. */
+    isQueued?: boolean;
 }
 
 export interface Notices {
@@ -17,4 +19,10 @@ export interface Notices {
 export function createNotices(): Notices {
     const emitter = createEmitter<Notice>();
     return { showNotice: (notice) => void emitter.emitEvent(notice), addListener: emitter.addListener };
+}
+
+/** Returns the notices that remain to be shown, in order, after notice is added to them. */
+export function addNotice(pendingNotices: Notice[], notice: Notice): Notice[] {
+    const queuedNotices = pendingNotices.filter(({ isQueued }) => isQueued);
+    return notice.isQueued ? [...queuedNotices, notice] : [notice, ...queuedNotices];
 }

@@ -50,6 +50,18 @@ describe('the switch', () => {
         expect(phone.putSharing.mock.calls).toEqual([[{ sharingOn: false }]]);
     });
 
+    test('is sent by the periodic task after it was turned off without a connection', async () => {
+        const phone = await startSharingPhone();
+        phone.putSharing.mockRejectedValue(NO_CONNECTION);
+        await phone.location.disableSharing();
+        await jest.advanceTimersByTimeAsync(0);
+        phone.putSharing.mockReset();
+
+        await phone.platform.notifier.runPeriodicTask();
+
+        expect(phone.putSharing.mock.calls).toEqual([[{ sharingOn: false }]]);
+    });
+
     test('stops tracking without waiting for the server', async () => {
         const phone = await startSharingPhone();
         phone.putSharing.mockReturnValue(new Promise(() => {}));

@@ -45,10 +45,10 @@ export function createSharing(dependencies: Dependencies): Sharing {
     async function handleRefusal(): Promise<void> {
         await Promise.all([stopLocally(), ended.emitEvent(), sync.refreshCollection('me')]);
         if (!profile.getFarmId()) return;
-        await notifications.showNotification({
-            id: 'sharing-refusal',
+        await notifications.alertUser({
+            kind: 'info',
             title: 'This phone stopped sharing',
-            body: 'Location sharing was changed on your other phone.',
+            text: 'Location sharing was changed on your other phone.',
         });
     }
 

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { hasErrorCode, isPermanentError } from '@api/errors';
+import { ConnectionError, hasErrorCode, isPermanentError } from '@api/errors';
 import { readResponse } from '@api/httpClient';
 import { coalesceCalls } from '@util/coalesceCalls';
 
@@ -27,9 +27,10 @@ const REQUEST_TIMEOUT_MS = 10_000;
 const RETRY_DELAY_MS = 5000;
 
 export function createSharingSender(dependencies: Dependencies): SharingSender {
-    const { platform, socket, clock, lifecycle, profile, team, store, onRefusal } = dependencies;
+    const { socket, isSocketReliable, clock, lifecycle, outbox, profile, team, store, onRefusal } = dependencies;
     const api = dependencies.createApiClient(REQUEST_TIMEOUT_MS);
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
+    let wasServerUnreachable = false;
 
     async function sendSwitch(): Promise<void> {
         const { isSwitchPending, isSharingOn } = store.getState();
@@ -49,9 +50,11 @@ export function createSharingSender(dependencies: Dependencies): SharingSender {
             speedMps: fix.speedMps,
             recordedAt: new Date(fix.timestampMs + clock.getOffsetMs()).toISOString(),
         };
-        // Android suspends timers in the background, where a dead socket would still count as connected.
-        if (socket.isConnected() && platform.device.isInForeground()) await socket.emitEvent('location:update', update);
+        if (isSocketReliable()) await socket.emitEvent('location:update', update);
         else await readResponse(api.POST('/locations', { body: update }));
+        // In the background, this can be the only sign that the connection has returned.
+        if (wasServerUnreachable) void outbox.retryImmediately();
+        wasServerUnreachable = false;
         if (store.getState().fix !== fix) return;
         store.setState({ isFixPending: false });
         // The server does not echo a fix to the socket that sent it.
@@ -62,6 +65,7 @@ export function createSharingSender(dependencies: Dependencies): SharingSender {
         try {
             await sendRequest();
         } catch (error) {
+            wasServerUnreachable ||= error instanceof ConnectionError;
             // A sharing_off reply is outdated if the user has used the switch since the request.
             const isSharingOff = hasErrorCode(error, 'sharing_off') && !store.getState().isSwitchPending;
             if (isSharingOff || hasErrorCode(error, 'forbidden')) await onRefusal();
@@ -86,6 +90,7 @@ export function createSharingSender(dependencies: Dependencies): SharingSender {
     for (const event of [lifecycle.restored, lifecycle.connected, lifecycle.enteredForeground]) {
         event.addListener(() => void sendImmediately());
     }
+    lifecycle.periodicTaskStarted.addListener(sendImmediately);
     lifecycle.disposed.addListener(() => clearTimeout(retryTimer));
 
     return {

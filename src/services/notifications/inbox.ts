@@ -5,10 +5,9 @@ import type { CoreServices } from '../core/coreServices';
 import { collapseBacklog } from './backlog';
 import type { Presenter } from './presenter';
 
-/** Shows each of the server's notifications once. Neither function rejects. */
+/** Shows each of the server's notifications once. */
 export interface Inbox {
-    fetchNotifications(): Promise<void>;
-    /** Fetches unless a fetch started in the last 30 s. The location task calls it. */
+    /** Fetches unless a fetch started in the last 30 s. The location task calls it. Never rejects. */
     fetchIfDue(): Promise<void>;
 }
 
@@ -23,7 +22,7 @@ const MIN_FETCH_INTERVAL_MS = 30_000;
 const FETCH_TIMEOUT_MS = 10_000;
 
 export function createInbox(core: CoreServices, presenter: Presenter): Inbox {
-    const { cache, clock, credentials, lifecycle, socket, sync } = core;
+    const { cache, clock, credentials, isSocketReliable, lifecycle, socket, sync } = core;
     const api = core.createApiClient(FETCH_TIMEOUT_MS);
     const store = cache.createStore<InboxPosition>('inbox', { afterSeq: 0, since: null }, { scope: 'account' });
     let lastFetchAtMs = 0;
@@ -55,21 +54,20 @@ export function createInbox(core: CoreServices, presenter: Presenter): Inbox {
         }
         await cache.flushChanges();
         // Without a socket, nothing else would update the reminders of these tasks.
-        if (!socket.isConnected() && notifications.some(({ data }) => data.taskId))
-            await sync.refreshCollection('tasks');
+        if (!isSocketReliable() && notifications.some(({ data }) => data.taskId)) await sync.refreshCollection('tasks');
     });
 
     const fetchNotifications = (): Promise<void> => sync.refreshCollection('notifications');
 
     // The event only triggers a fetch: showing its payload would move afterSeq past an event that was missed.
     socket.addEventListener('notification:new', fetchNotifications);
+    lifecycle.periodicTaskStarted.addListener(fetchNotifications);
     lifecycle.sessionStarted.addListener(async () => {
         store.setState({ since: clock.getTimestamp() });
         await cache.flushChanges();
     });
 
     return {
-        fetchNotifications,
         async fetchIfDue() {
             if (Math.abs(Date.now() - lastFetchAtMs) >= MIN_FETCH_INTERVAL_MS) await fetchNotifications();
         },

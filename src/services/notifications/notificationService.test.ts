@@ -7,8 +7,8 @@ import { createNotificationService } from './notificationService';
 
 const MESSAGE = { id: 'message', title: 'Anna Berg', body: 'Bay 2', data: { conversationId: 'farm-chat' } };
 
-function createApp() {
-    const core = createOfflineCore();
+function createApp(...coreArguments: Parameters<typeof createOfflineCore>) {
+    const core = createOfflineCore(...coreArguments);
     return { ...core, notifications: createNotificationService(core), system: core.platform.notifier.state };
 }
 
@@ -78,6 +78,20 @@ test('without permission a notification becomes a notice whose action counts as 
     getNotices()[0].action.onPress();
 
     expect(handleTap).toHaveBeenCalledWith(MESSAGE.data);
+});
+
+test('without permission an alert from the background is shown once when the app is next opened', async () => {
+    const { notifications, platform, system } = createApp();
+    system.permission = 'denied';
+    await platform.device.setForeground(false);
+    await notifications.alertUser({ kind: 'info', title: 'Recording stopped' });
+    const restartedApp = createApp(platform);
+    await restartedApp.runtime.startServices();
+
+    await platform.device.setForeground(true);
+    await platform.device.setForeground(true);
+
+    expect(restartedApp.getNotices()).toMatchObject([{ title: 'Recording stopped' }]);
 });
 
 test('the permission question is not repeated although Android would show it again', async () => {

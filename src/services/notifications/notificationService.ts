@@ -38,7 +38,7 @@ export function createNotificationService(core: CoreServices & { runtime: Runtim
 
     notifier.definePeriodicTask(async () => {
         await runtime.restoreState();
-        await Promise.all([inbox.fetchNotifications(), outbox.sendDueItems()]);
+        await Promise.all([lifecycle.periodicTaskStarted.emitEvent(), outbox.sendDueItems()]);
     });
     reportOutboxFailures(core, presenter);
     lifecycle.enteredForeground.addListener(async () => applyPermission(await notifier.getPermission()));

@@ -17,9 +17,8 @@ export function reportOutboxFailures({ lifecycle, outbox, sync }: Dependencies, 
         if (!isQueued || formerFarmItemIds.includes(item.id)) return;
         const data = { outboxItemId: item.id };
         const title = `Not sent: ${outbox.describeItem(item).title}`;
-        await presenter.alertUser(
-            { kind: 'error', title, text: item.failureText, action: presenter.createOpenAction(data) },
-            data,
-        );
+        const action = presenter.createOpenAction(data);
+        // The newest notice is enough, because it opens the list of all refused changes.
+        await presenter.alertUser({ kind: 'error', title, text: item.failureText, action, isQueued: false }, data);
     });
 }

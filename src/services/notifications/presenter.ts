@@ -11,7 +11,10 @@ type SuppressionRule = (data: NotificationData) => boolean;
 export interface Presenter {
     /** Without permission, it is shown as a notice inside the app. Never rejects. */
     showNotification(notification: LocalNotification): Promise<void>;
-    /** Shows notice while the app is open, and otherwise a notification whose tap opens data. Never rejects. */
+    /**
+     * Shows notice while the app is open, and otherwise a notification whose tap opens data. If that is not possible,
+     * the notice is stored until the app is opened. Never rejects.
+     */
     alertUser(notice: Notice, data?: NotificationData): Promise<void>;
     /** Returns the action of a notice that opens what a tap on a notification with data would. */
     createOpenAction(data: NotificationData): Notice['action'];
@@ -27,9 +30,11 @@ export interface Presenter {
 
 const ALERT_DURATION_MS = 10_000;
 
-type Dependencies = Pick<CoreServices, 'platform' | 'lifecycle' | 'notices'>;
+type Dependencies = Pick<CoreServices, 'platform' | 'cache' | 'lifecycle' | 'notices'>;
 
-export function createPresenter({ platform: { notifier, device }, lifecycle, notices }: Dependencies): Presenter {
+export function createPresenter({ platform, cache, lifecycle, notices }: Dependencies): Presenter {
+    const { notifier, device } = platform;
+    const deferredStore = cache.createStore<{ alerts: Notice[] }>('deferredAlerts', { alerts: [] });
     const noticeTaps = createEmitter<NotificationData>();
     const suppressionRules = new Set<SuppressionRule>();
 
@@ -52,20 +57,45 @@ export function createPresenter({ platform: { notifier, device }, lifecycle, not
         return { label: 'Open', onPress: () => void noticeTaps.emitEvent(data) };
     }
 
-    async function showNotification(notification: LocalNotification): Promise<void> {
-        if (isSuppressed(notification.data)) return;
+    /** Resolves to whether the system has shown the notification. */
+    async function showSystemNotification(notification: LocalNotification): Promise<boolean> {
         try {
-            if ((await notifier.getPermission()) === 'granted') {
-                await notifier.showNotification(createSystemNotification(notification));
-            } else if (device.isInForeground()) {
-                const { title, body, data } = notification;
-                notices.showNotice({ kind: 'info', title, text: body, action: data && createOpenAction(data) });
-            }
+            if ((await notifier.getPermission()) !== 'granted') return false;
+            await notifier.showNotification(createSystemNotification(notification));
+            return true;
         } catch (error) {
             console.warn(`Notification ${notification.id} was not shown`, error);
+            return false;
         }
     }
 
+    async function showNotification(notification: LocalNotification): Promise<void> {
+        const { title, body, data } = notification;
+        if (isSuppressed(data) || (await showSystemNotification(notification)) || !device.isInForeground()) return;
+        notices.showNotice({ kind: 'info', title, text: body, action: data && createOpenAction(data) });
+    }
+
+    function showAlert(notice: Notice): void {
+        notices.showNotice({ durationMs: ALERT_DURATION_MS, isQueued: true, ...notice });
+    }
+
+    async function alertUser(notice: Notice, data?: NotificationData): Promise<void> {
+        const { kind, title, text, isQueued = true } = notice;
+        if (device.isInForeground()) {
+            showAlert(notice);
+        } else if (!(await showSystemNotification({ id: device.generateId(), title, body: text ?? '', data }))) {
+            deferredStore.setState(({ alerts }) => ({ alerts: [...alerts, { kind, title, text, isQueued }] }));
+            await cache.flushChanges().catch((error: unknown) => console.warn('Deferred alert was not stored', error));
+        }
+    }
+
+    function showDeferredAlerts(): void {
+        const { alerts } = deferredStore.getState();
+        alerts.forEach(showAlert);
+        if (alerts.length > 0) deferredStore.setState({ alerts: [] });
+    }
+
+    lifecycle.enteredForeground.addListener(showDeferredAlerts);
     lifecycle.enteredForeground.addListener(dismissSuppressedNotifications);
 
     return {
@@ -73,11 +103,7 @@ export function createPresenter({ platform: { notifier, device }, lifecycle, not
         addSuppressionRule,
         dismissSuppressedNotifications,
         createOpenAction,
-        async alertUser(notice, data) {
-            if (device.isInForeground()) notices.showNotice({ durationMs: ALERT_DURATION_MS, ...notice });
-            else
-                await showNotification({ id: device.generateId(), title: notice.title, body: notice.text ?? '', data });
-        },
+        alertUser,
         suppressConversation(conversationId) {
             const removeRule = addSuppressionRule(
                 (data) => device.isInForeground() && data.conversationId === conversationId,

@@ -30,6 +30,19 @@ test('a slow photo does not delay a message', async () => {
     expect(harness.getQueuedNames()).toEqual(['photo']);
 });
 
+test.each(['internal', 'forbidden'])(
+    "the error %s of a photo does not block a reference to the photo's owner",
+    async (code) => {
+        const harness = createOutboxHarness();
+        harness.sendPayload.mockRejectedValueOnce(createApiError(code));
+        await harness.enqueueItem('photo', { recordId: 'placemark', queue: 'photos' });
+
+        await harness.enqueueItem('task', { referencedIds: ['placemark'] });
+
+        expect(harness.getQueuedNames()).toEqual(['photo']);
+    },
+);
+
 test.each(['internal', 'forbidden'])('the error %s does not block an unrelated item', async (code) => {
     const harness = createOutboxHarness();
     harness.sendPayload.mockRejectedValueOnce(createApiError(code));

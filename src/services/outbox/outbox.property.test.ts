@@ -103,7 +103,11 @@ test('no change is applied before an earlier one of its own or a referenced reco
         for (const [index, { name, recordId, referencedIds }] of acceptedChanges.entries()) {
             const expectedPredecessors = acceptedChanges
                 .slice(0, index)
-                .filter((earlier) => [recordId, ...referencedIds].includes(earlier.recordId))
+                .filter(
+                    (earlier) =>
+                        earlier.recordId === recordId ||
+                        (earlier.queue !== 'photos' && referencedIds.includes(earlier.recordId)),
+                )
                 .map((earlier) => earlier.name);
             expect(appliedNames.slice(0, appliedNames.indexOf(name))).toEqual(
                 expect.arrayContaining(expectedPredecessors),

@@ -76,14 +76,14 @@ test('sendDueItems sends an item whose backoff ended while timers were suspended
 test('a 401 pauses the outbox until the user signs in again', async () => {
     const harness = createOutboxHarness();
     harness.sendPayload.mockImplementationOnce(async () => {
-        harness.session.userId = null;
+        harness.session.isSignedIn = false;
         throw createApiError('unauthorized');
     });
     await harness.enqueueItem('create');
     await jest.advanceTimersByTimeAsync(3_600_000);
     expect(harness.getItems()).toMatchObject([{ attempts: 1, failureText: null }]);
 
-    harness.session.userId = 'anna';
+    harness.session.isSignedIn = true;
     await harness.outbox.retryImmediately();
 
     expect(harness.getItems()).toEqual([]);

@@ -30,8 +30,9 @@ interface Dependencies {
     cache: Pick<Cache, 'flushChanges'>;
     generateId(): string;
     getTimestamp(): string;
-    /** Returns null while nobody is signed in, which pauses the outbox. */
     getUserId(): string | null;
+    /** The outbox is paused while this returns false. */
+    isSignedIn(): boolean;
 }
 
 /** Handles an item that another version of the app stored, so that the user can see and discard it. */
@@ -44,7 +45,8 @@ const UNKNOWN_COMMAND: CommandDefinition<unknown> = {
     errorTexts: { unknown_entity: 'Update the app to send this' },
 };
 
-export function createOutbox({ storage, cache, generateId, getTimestamp, getUserId }: Dependencies): Outbox {
+export function createOutbox(dependencies: Dependencies): Outbox {
+    const { storage, cache, generateId, getTimestamp, getUserId, isSignedIn } = dependencies;
     const definitions = new Map<string, CommandDefinition<unknown>>();
     const repository = createItemRepository(storage);
     let isStopped = false;
@@ -60,7 +62,7 @@ export function createOutbox({ storage, cache, generateId, getTimestamp, getUser
 
     const dispatcher = createDispatcher({
         repository,
-        canSend: () => !isStopped && getUserId() !== null,
+        canSend: () => !isStopped && isSignedIn(),
         getErrorTexts: (item) => getDefinition(item).errorTexts,
         async sendItem(item) {
             await getDefinition(item).sendPayload(item.payload);

@@ -7,7 +7,7 @@ export type QueueName = (typeof QUEUE_NAMES)[number];
 export interface ItemRelations {
     /** The item waits for all earlier items with this recordId. A photo uses the id of its owner. */
     recordId: string;
-    /** The item also waits for all earlier items of these records. */
+    /** The item also waits for the earlier items of these records, except photo uploads. */
     referencedIds?: string[];
     /** If true, discarding the item also discards the items that belong to or reference its record. */
     createsRecord?: boolean;

@@ -77,6 +77,11 @@ export function isInactiveAt(recording: Recording, timestampMs: number): boolean
     return timestampMs - getLastActivityMs(recording) >= INACTIVITY_TIMEOUT_MS;
 }
 
+/** Returns when a recording that is stopped at stopTimeMs ends. An inactive one ends at its last point. */
+export function getEndTimeMs(recording: Recording, stopTimeMs: number): number {
+    return isInactiveAt(recording, stopTimeMs) ? getLastActivityMs(recording) : stopTimeMs;
+}
+
 /** Returns the state after the open points, and those of them that are known not to be outliers. */
 function accumulateOpenPoints(recording: Recording): { accumulator: DistanceAccumulator; vertices: TimedPosition[] } {
     let accumulator = recording.closedAccumulator;

@@ -10,7 +10,14 @@ import type { NotificationService } from '../notifications/notificationService';
 import type { TrackService } from '../tracks/trackService';
 import { bindDeviceSettings } from './deviceSettings';
 import { createRecorder } from './recorder';
-import { createRecording, getLastActivityMs, getRecordedChunks, isInactiveAt, type Recording } from './recording';
+import {
+    createRecording,
+    getEndTimeMs,
+    getLastActivityMs,
+    getRecordedChunks,
+    isInactiveAt,
+    type Recording,
+} from './recording';
 import { createRecordingRepository, type RecordingRepository } from './recordingRepository';
 import { createSessionUploader, type SessionUploader, START_CONFLICT_TEXTS } from './sessionUploader';
 
@@ -61,8 +68,13 @@ export function createRecordingService(dependencies: Dependencies): RecordingSer
     }
 
     function finishNow(recording: Recording): Promise<void> {
-        const nowMs = clock.getNowMs();
-        return finishRecording(recording, isInactiveAt(recording, nowMs) ? getLastActivityMs(recording) : nowMs);
+        return finishRecording(recording, getEndTimeMs(recording, clock.getNowMs()));
+    }
+
+    /** Moves the track to the outbox, which an expired token keeps and a sign-out discards. */
+    function finishWithoutToken(recording: Recording): Promise<void> {
+        const endedAtMs = getEndTimeMs(recording, clock.getNowMs());
+        return recorder.finishRecording(recording, endedAtMs).finally(repository.removeRecording);
     }
 
     async function finishInactive(recording: Recording): Promise<void> {
@@ -145,7 +157,7 @@ export function createRecordingService(dependencies: Dependencies): RecordingSer
     );
     lifecycle.restored.addListener(() => mutex.runExclusive(repository.restoreRecording));
     lifecycle.enteredForeground.addListener(() => lockRecording(validateRecording));
-    lifecycle.sessionEnding.addListener(() => lockRecording(repository.removeRecording));
+    lifecycle.sessionEnding.addListener(() => lockRecording(finishWithoutToken));
     lifecycle.membershipEnding.addListener(() => lockRecording(repository.removeRecording));
 
     return {
