@@ -19,6 +19,13 @@ export class ConnectionError extends Error {
     }
 }
 
+/** The phone's storage refused a write, so the user's change was not saved. */
+export class StorageError extends Error {
+    constructor(cause: unknown) {
+        super('A write to the key-value storage failed', { cause });
+    }
+}
+
 /** Maps error codes to the text that the user sees. */
 export type ErrorTexts = Partial<Record<string, string>>;
 
@@ -44,6 +51,7 @@ export function isPermanentError(error: unknown): boolean {
 /** Returns the text that the user sees for error. errorTexts overrides the default text of a code. */
 export function describeError(error: unknown, errorTexts: ErrorTexts = {}): string {
     if (error instanceof ConnectionError) return 'No connection, try again';
+    if (error instanceof StorageError) return 'Not saved. Free some storage space on this phone';
     const code = error instanceof ApiError ? error.code : 'internal';
     return errorTexts[code] ?? DEFAULT_ERROR_TEXTS[code] ?? 'Something went wrong, try again';
 }

@@ -15,14 +15,14 @@ import {
     getShownUnreadCount,
     postNumberedMessages,
 } from '@test/support/chat';
-import { type Phone, restartApp, startPhone, waitForSynchronization } from '@test/support/phone';
+import { removeMember } from '@test/support/membership';
+import { type Phone, reconnectPhone, restartApp, startPhone } from '@test/support/phone';
 import { waitUntil } from '@test/support/waitUntil';
 
 async function runWhileOffline(phone: Phone, operation: () => Promise<unknown>) {
     phone.platform.network.setOnline(false);
     await operation();
-    phone.platform.network.setOnline(true);
-    await waitForSynchronization(phone);
+    await reconnectPhone(phone);
 }
 
 test('an open conversation fetches the messages that it missed', async () => {
@@ -144,8 +144,7 @@ test("a removed member's phone drops the farm's chats and messages", async () =>
     await postMessage(anna, farm.id, { text: 'The gate code is 4821' });
     const phone = await startPhone(tom);
 
-    const path = { farmId: farm.id, userId: tom.user.id };
-    await readResponse(anna.api.DELETE('/farms/{farmId}/members/{userId}', { params: { path } }));
+    await removeMember(anna, farm.id, tom);
 
     await waitUntil(() => expect([getShownSections(phone), getCachedSeqs(phone, farm.id)]).toEqual([[], []]));
 });

@@ -1,5 +1,4 @@
 import { ConnectionError } from '@api/errors';
-import { readResponse } from '@api/httpClient';
 import { openDirectConversation } from '@dev/chat';
 import { addFriend } from '@dev/friendships';
 import { createTeam, createUser } from '@test/support/accounts';
@@ -14,7 +13,8 @@ import {
     getShownUnreadCount,
     sendText,
 } from '@test/support/chat';
-import { type Phone, restartApp, startPhone, waitForSynchronization } from '@test/support/phone';
+import { endFriendship } from '@test/support/membership';
+import { type Phone, reconnectPhone, restartApp, startPhone, waitForSynchronization } from '@test/support/phone';
 import { enqueueChange } from '@test/support/unsentChange';
 import { waitUntil } from '@test/support/waitUntil';
 
@@ -76,8 +76,7 @@ test('messages written offline stay pending across a restart and are sent in ord
     const phone = await restartApp(firstPhone, { isOnline: false });
     expect(getShownMessages(phone, farm.id).map(({ deliveryState }) => deliveryState)).toEqual(['pending', 'pending']);
 
-    phone.platform.network.setOnline(true);
-    await waitForSynchronization(phone);
+    await reconnectPhone(phone);
 
     expect(getShownMessages(phone, farm.id)).toMatchObject([
         { seq: 1, text: 'First' },
@@ -106,10 +105,9 @@ test('a message that was queued for a friend who is then removed fails with the 
     const phone = await startPhone(anna);
     phone.platform.network.setOnline(false);
     await sendText(phone, conversationId, 'See you on Thursday');
-    await readResponse(rob.api.DELETE('/friendships/{id}', { params: { path: { id } } }));
+    await endFriendship(rob, id);
 
-    phone.platform.network.setOnline(true);
-    await waitForSynchronization(phone);
+    await reconnectPhone(phone);
 
     expect(phone.outbox.store.getState().items).toMatchObject([{ failureText: 'This chat is closed' }]);
 });

@@ -45,15 +45,26 @@ test('the choice to work as a service provider survives a restart', async () => 
     expect((await restartApp(phone, { isOnline: false })).farm.setupStore.getState().isProvider).toBe(true);
 });
 
-test('a user with a friendship is a provider on a new phone, and stays one when it ends', async () => {
-    const { anna, farm } = await createTeam();
-    const rob = await createUser('Rob Fischer');
-    const friendship = await addFriend(anna, farm.id, rob);
-    const phone = await startPhone(rob);
+describe('a user with a friendship and no farm', () => {
+    async function startFriendPhone() {
+        const [{ anna, farm }, rob] = await Promise.all([createTeam(), createUser('Rob Fischer')]);
+        const friendship = await addFriend(anna, farm.id, rob);
+        return { friendship, phone: await startPhone(rob) };
+    }
 
-    await phone.friends.endFriendship(friendship.id);
+    test('is a provider on a new phone', async () => {
+        const { phone } = await startFriendPhone();
 
-    expect(phone.farm.setupStore.getState().isProvider).toBe(true);
+        expect(phone.farm.setupStore.getState().isProvider).toBe(true);
+    });
+
+    test('stays a provider when the friendship ends', async () => {
+        const { friendship, phone } = await startFriendPhone();
+
+        await phone.friends.endFriendship(friendship.id);
+
+        expect(phone.farm.setupStore.getState().isProvider).toBe(true);
+    });
 });
 
 test('Profile offers the palette from which the server assigns colours', async () => {

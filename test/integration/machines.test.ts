@@ -1,9 +1,9 @@
 import { readResponse } from '@api/httpClient';
 import type { ApiUser } from '@dev/apiUser';
 import { createSession } from '@dev/demo/demoDrive';
-import { getRecording, reconnectPhone, startSharingPhone } from '@test/support/driving';
+import { getRecording, startSharingPhone } from '@test/support/driving';
 import { createTeamWithTractor, fetchSession } from '@test/support/machines';
-import { type Phone, recordNotices } from '@test/support/phone';
+import { type Phone, reconnectPhone, recordNotices } from '@test/support/phone';
 import { waitUntil } from '@test/support/waitUntil';
 
 const COMBINE = { name: 'Combine', kind: 'combine', colour: '#F0C35A' } as const;

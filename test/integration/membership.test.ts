@@ -1,7 +1,7 @@
 import { createReading } from '@test/fakes/location';
 import { createTeam } from '@test/support/accounts';
 import { removeMember } from '@test/support/membership';
-import { killApp, type Phone, restartApp, startPhone, waitForSynchronization } from '@test/support/phone';
+import { killApp, type Phone, reconnectPhone, restartApp, startPhone } from '@test/support/phone';
 import { findStoredKeys } from '@test/support/storedData';
 import { enqueueChange } from '@test/support/unsentChange';
 import { waitUntil } from '@test/support/waitUntil';
@@ -18,8 +18,7 @@ async function startRemovedPhone() {
     phone.platform.network.setOnline(false);
     await enqueueChange(phone);
     await removeMember(anna, farm.id, tom);
-    phone.platform.network.setOnline(true);
-    await waitForSynchronization(phone);
+    await reconnectPhone(phone);
     return phone;
 }
 
@@ -78,6 +77,15 @@ test('leaving with nothing unsent needs no explanation', async () => {
 
     expect(phone.profile.getFarmId()).toBeNull();
     expect(phone.farm.departureStore.getState().departure).toBeNull();
+});
+
+test("a promotion reaches the member's phone", async () => {
+    const { anna, tom, farm } = await createTeam();
+    const [annasPhone, tomsPhone] = await Promise.all([startPhone(anna), startPhone(tom)]);
+
+    await annasPhone.farm.applyMemberAction(farm.id, tom.user.id, 'promote');
+
+    await waitUntil(() => expect(tomsPhone.profile.store.getState().me?.membership?.role).toBe('admin'));
 });
 
 test("a hand-over reaches the new owner's phone", async () => {

@@ -1,21 +1,26 @@
-import { randomUUID } from 'node:crypto';
-
 import { readResponse } from '@api/httpClient';
+import { createTask } from '@dev/tasks';
 import { createTeam } from '@test/support/accounts';
-import { killApp, type Phone, restartApp, startPhone, waitForSynchronization } from '@test/support/phone';
+import {
+    killApp,
+    type Phone,
+    reconnectPhone,
+    restartApp,
+    startPhone,
+    waitForSynchronization,
+} from '@test/support/phone';
 import { waitUntil } from '@test/support/waitUntil';
 
 type Team = Awaited<ReturnType<typeof createTeam>>;
 
 /** Assigns a task to Tom, and resolves to its id once the notification is in his inbox. */
 async function assignTask({ anna, tom, farm }: Team) {
-    const body = { id: randomUUID(), title: 'Change tractor oil', assigneeId: tom.user.id };
-    await readResponse(anna.api.POST('/farms/{farmId}/tasks', { params: { path: { farmId: farm.id } }, body }));
+    const { id } = await createTask(anna, farm.id, tom);
     await waitUntil(async () => {
         const { items } = await readResponse(tom.api.GET('/notifications'));
-        expect(items[0]?.data.taskId).toBe(body.id);
+        expect(items[0]?.data.taskId).toBe(id);
     });
-    return body.id;
+    return id;
 }
 
 function getNotifiedTaskIds(phone: Phone) {
@@ -50,8 +55,7 @@ test('notifications missed offline are shown in order on reconnection', async ()
     phone.platform.network.setOnline(false);
     const taskIds = [await assignTask(team), await assignTask(team)];
 
-    phone.platform.network.setOnline(true);
-    await waitForSynchronization(phone);
+    await reconnectPhone(phone);
 
     expect(getNotifiedTaskIds(phone)).toEqual(taskIds);
 });

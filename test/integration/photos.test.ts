@@ -1,20 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
 import { readResponse } from '@api/httpClient';
+import { createPlacemark } from '@dev/placemarks';
 import { applyPendingPhotos } from '@services/photos/pendingPhotos';
 import { createTeam } from '@test/support/accounts';
-import { restartApp, startPhone, waitForSynchronization } from '@test/support/phone';
+import { reconnectPhone, restartApp, startPhone, waitForSynchronization } from '@test/support/phone';
 
 /** Tom's phone is offline and has queued one photo for a stored placemark. */
 async function queuePhotoOffline() {
     const { anna, tom, farm } = await createTeam();
-    const owner = { ownerType: 'placemark', ownerId: randomUUID() } as const;
-    await readResponse(
-        tom.api.POST('/farms/{farmId}/placemarks', {
-            params: { path: { farmId: farm.id } },
-            body: { id: owner.ownerId, type: 'gullyCover', name: 'Pond drain', lat: 52, lng: 10, visibility: 'farm' },
-        }),
-    );
+    const owner = { ownerType: 'placemark', ownerId: (await createPlacemark(tom, farm.id)).id } as const;
     const phone = await startPhone(tom);
     phone.platform.network.setOnline(false);
     const [photo] = await phone.photos.pickPhotos({ origin: 'camera', maxCount: 1, pickerKey: 'placemark' });
@@ -28,13 +21,8 @@ async function queuePhotoOffline() {
         return photos.map(({ id }) => id);
     }
 
-    async function reconnectPhone() {
-        phone.platform.network.setOnline(true);
-        await waitForSynchronization(phone);
-    }
-
     const getItems = () => phone.outbox.store.getState().items;
-    return { tom, phone, owner, photoId: photo!.id, getItems, listStoredPhotoIds, reconnectPhone };
+    return { tom, phone, owner, photoId: photo!.id, getItems, listStoredPhotoIds };
 }
 
 test('a photo added offline shows as pending', async () => {
@@ -54,9 +42,9 @@ test('a queued photo is uploaded after a restart', async () => {
 });
 
 test('an uploaded photo moves from the documents directory to the image cache', async () => {
-    const { phone, photoId, reconnectPhone } = await queuePhotoOffline();
+    const { phone, photoId } = await queuePhotoOffline();
 
-    await reconnectPhone();
+    await reconnectPhone(phone);
 
     const { fileIds, imageCacheKeys } = phone.platform.photos.state;
     expect([...fileIds]).toEqual([]);
@@ -64,7 +52,7 @@ test('an uploaded photo moves from the documents directory to the image cache', 
 });
 
 test('a photo arrives once when the reply to its upload is lost', async () => {
-    const { phone, photoId, getItems, listStoredPhotoIds, reconnectPhone } = await queuePhotoOffline();
+    const { phone, photoId, getItems, listStoredPhotoIds } = await queuePhotoOffline();
     jest.spyOn(phone.platform.network, 'sendRequest').mockImplementationOnce(async (request) => {
         await fetch(request);
         throw new Error('The reply was lost');
@@ -72,25 +60,25 @@ test('a photo arrives once when the reply to its upload is lost', async () => {
     await phone.outbox.retryImmediately();
     expect(await listStoredPhotoIds()).toEqual([photoId]);
 
-    await reconnectPhone();
+    await reconnectPhone(phone);
 
     expect(await listStoredPhotoIds()).toEqual([photoId]);
     expect(getItems()).toEqual([]);
 });
 
 test('a photo that is removed before its upload never reaches the server', async () => {
-    const { phone, owner, photoId, getItems, listStoredPhotoIds, reconnectPhone } = await queuePhotoOffline();
+    const { phone, owner, photoId, getItems, listStoredPhotoIds } = await queuePhotoOffline();
 
     await phone.photos.enqueueDeletion(photoId, owner);
-    await reconnectPhone();
+    await reconnectPhone(phone);
 
     expect(await listStoredPhotoIds()).toEqual([]);
     expect(getItems()).toEqual([]);
 });
 
 test('an uploaded photo can be deleted', async () => {
-    const { phone, owner, photoId, listStoredPhotoIds, reconnectPhone } = await queuePhotoOffline();
-    await reconnectPhone();
+    const { phone, owner, photoId, listStoredPhotoIds } = await queuePhotoOffline();
+    await reconnectPhone(phone);
 
     await phone.photos.enqueueDeletion(photoId, owner);
     await waitForSynchronization(phone);
@@ -99,21 +87,21 @@ test('an uploaded photo can be deleted', async () => {
 });
 
 test('an upload whose file is gone fails with its reason', async () => {
-    const { phone, getItems, reconnectPhone } = await queuePhotoOffline();
+    const { phone, getItems } = await queuePhotoOffline();
     phone.platform.photos.state.fileIds.clear();
 
-    await reconnectPhone();
+    await reconnectPhone(phone);
 
     expect(getItems()).toMatchObject([{ failureText: 'The photo is no longer on this phone' }]);
 });
 
 test('a queued photo survives an expired session and is uploaded after the next sign-in', async () => {
-    const { tom, phone, photoId, listStoredPhotoIds, reconnectPhone } = await queuePhotoOffline();
+    const { tom, phone, photoId, listStoredPhotoIds } = await queuePhotoOffline();
     await phone.session.expireSession();
     phone.platform.network.setOnline(true);
 
     await phone.session.startSession(tom);
-    await reconnectPhone();
+    await reconnectPhone(phone);
 
     expect(await listStoredPhotoIds()).toEqual([photoId]);
 });

@@ -7,7 +7,14 @@ import { createPlacemark } from '@dev/placemarks';
 import { getInitialValues } from '@services/placemarks/placemarkForm';
 import { createTeam } from '@test/support/accounts';
 import { buildPlacemark } from '@test/support/buildPlacemark';
-import { type Phone, recordNotices, restartApp, startPhone, waitForSynchronization } from '@test/support/phone';
+import {
+    type Phone,
+    reconnectPhone,
+    recordNotices,
+    restartApp,
+    startPhone,
+    waitForSynchronization,
+} from '@test/support/phone';
 import { waitUntil } from '@test/support/waitUntil';
 
 const HOUR_MS = 3_600_000;
@@ -41,11 +48,6 @@ async function startOfflinePhone() {
     const phone = await startPhone(tom);
     phone.platform.network.setOnline(false);
     return { anna, placemark, phone, notices: recordNotices(phone) };
-}
-
-async function reconnectPhone(phone: Phone) {
-    phone.platform.network.setOnline(true);
-    await waitForSynchronization(phone);
 }
 
 test('a placemark added offline is pending after a restart and is then sent with both photos', async () => {

@@ -153,14 +153,20 @@ test('a failing storage is reported to the driver once', async () => {
     expect(notices).toMatchObject([{ title: 'Your track is not being saved' }]);
 });
 
-test('sign-out frees the machine and leaves no track on the phone', async () => {
+test('sign-out frees the machine', async () => {
     const { anna, phone, sessionId } = await startDriving();
-    await driveNorth(phone, 100);
 
     await phone.session.signOut();
 
     await waitUntil(async () => expect((await fetchSession(anna, sessionId)).state).toBe('ended'));
-    expect([...phone.platform.storage.values.keys()].filter((key) => /^(recording|trackLines)\//.test(key))).toEqual(
-        [],
-    );
+});
+
+test('sign-out leaves no track on the phone', async () => {
+    const { phone } = await startDriving();
+    await driveNorth(phone, 100);
+
+    await phone.session.signOut();
+
+    const storedKeys = [...phone.platform.storage.values.keys()];
+    expect(storedKeys.filter((key) => /^(recording|trackLines|outbox)\//.test(key))).toEqual([]);
 });

@@ -4,9 +4,9 @@ import { createSession, stopSession } from '@dev/demo/demoDrive';
 import { moveNorth } from '@dev/simulatedRoute';
 import { getRecordedSession } from '@services/recording/recording';
 import { createReading } from '@test/fakes/location';
-import { driveNorth, getLineExtentM, getRecording, reconnectPhone, startDriving } from '@test/support/driving';
+import { driveNorth, getLineExtentM, getRecording, startDriving } from '@test/support/driving';
 import { fetchSession } from '@test/support/machines';
-import { type Phone, recordNotices, restartApp, waitForSynchronization } from '@test/support/phone';
+import { type Phone, reconnectPhone, recordNotices, restartApp, waitForSynchronization } from '@test/support/phone';
 import { waitUntil } from '@test/support/waitUntil';
 
 /** Tom starts offline, and reconnects after Maria has started the same machine. */

@@ -71,6 +71,15 @@ describe('sign-out', () => {
         expect(fixes.items).toEqual([]);
     });
 
+    test('revokes the token although the cache could not be cleared', async () => {
+        const { tom, phone } = await startWorkingPhone();
+        jest.spyOn(phone.cache, 'resetStores').mockRejectedValueOnce(new Error('Disk is full'));
+
+        await expect(phone.session.signOut()).rejects.toThrow('Disk is full');
+
+        await waitUntil(async () => expect((await tom.api.GET('/me')).response.status).toBe(401));
+    });
+
     test('that was interrupted clears the cache at the next start', async () => {
         const { tom } = await createTeam();
         const phone = await startPhone(tom);

@@ -3,6 +3,7 @@ import { signInByEmail } from '@dev/apiUser';
 import { createRouteReadings, moveNorth } from '@dev/simulatedRoute';
 import { createReading } from '@test/fakes/location';
 import { createTeam } from '@test/support/accounts';
+import { invalidateToken } from '@test/support/membership';
 import { killApp, type Phone, recordNotices, restartApp, startPhone } from '@test/support/phone';
 import { enqueueChange } from '@test/support/unsentChange';
 import { waitUntil } from '@test/support/waitUntil';
@@ -126,7 +127,7 @@ test('signing out stops tracking and deletes the fix', async () => {
 
 test('a revoked token stops tracking in the background', async () => {
     const backgroundPhone = await killApp(phone);
-    await readResponse(team.tom.api.POST('/auth/sign-out'));
+    await invalidateToken(team.tom);
 
     await emitLatitude(backgroundPhone, 52.1);
 

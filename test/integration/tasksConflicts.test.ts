@@ -1,8 +1,8 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { editTask, setTaskStatus } from '@dev/tasks';
-import { recordNotices, startPhone } from '@test/support/phone';
-import { createTeamWithTask, fetchHistory, fetchTask, getLocalTask, reconnectPhone } from '@test/support/taskPhone';
+import { reconnectPhone, recordNotices, startPhone } from '@test/support/phone';
+import { createTeamWithTask, fetchHistory, fetchTask, getLocalTask } from '@test/support/taskPhone';
 import { waitUntil } from '@test/support/waitUntil';
 
 /** Anna's phone queues a new title, dated ten minutes ago. */

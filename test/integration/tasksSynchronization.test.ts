@@ -5,8 +5,8 @@ import { addTaskComment, createTask, editTask, setTaskStatus } from '@dev/tasks'
 import { RECENT_FINISHED_TASK_COUNT } from '@services/tasks/taskCollection';
 import { createTeam, createUser } from '@test/support/accounts';
 import { removeMember } from '@test/support/membership';
-import { restartApp, startPhone } from '@test/support/phone';
-import { createTeamWithTask, getCachedHistory, getLocalTask, reconnectPhone } from '@test/support/taskPhone';
+import { reconnectPhone, restartApp, startPhone } from '@test/support/phone';
+import { createTeamWithTask, getCachedHistory, getLocalTask } from '@test/support/taskPhone';
 import { waitUntil } from '@test/support/waitUntil';
 
 test('a task with 2,000 emoji in its notes arrives live', async () => {

@@ -2,7 +2,7 @@ import { readResponse } from '@api/httpClient';
 import type { ApiUser } from '@dev/apiUser';
 import { createTeam, createUser } from '@test/support/accounts';
 import { setSharing, shareFix } from '@test/support/fixes';
-import { type Phone, restartApp, startPhone, waitForSynchronization } from '@test/support/phone';
+import { type Phone, reconnectPhone, restartApp, startPhone } from '@test/support/phone';
 import { waitUntil } from '@test/support/waitUntil';
 
 function getFix(phone: Phone, { user }: ApiUser) {
@@ -37,8 +37,7 @@ test('a fix that was cleared while offline is removed on reconnection', async ()
     phone.platform.network.setOnline(false);
     await setSharing(tom, false);
 
-    phone.platform.network.setOnline(true);
-    await waitForSynchronization(phone);
+    await reconnectPhone(phone);
 
     expect(getFix(phone, tom)).toBeUndefined();
 });

@@ -1,9 +1,10 @@
 import { subDays } from 'date-fns/subDays';
 
 import { createSession } from '@dev/demo/demoDrive';
-import { driveNorth, getLineExtentM, reconnectPhone, startDriving } from '@test/support/driving';
+import { getDayInterval } from '@services/tracks/trackFilter';
+import { driveNorth, getLineExtentM, startDriving } from '@test/support/driving';
 import { createTeamWithTractor } from '@test/support/machines';
-import { type Phone, restartApp, startPhone } from '@test/support/phone';
+import { type Phone, reconnectPhone, restartApp, startPhone } from '@test/support/phone';
 import { waitUntil } from '@test/support/waitUntil';
 
 /** Anna's phone shows the first 6 km of Tom's active track, which are three chunks. */
@@ -86,4 +87,21 @@ test('choosing a date loads the sessions of that day only', async () => {
     tracks.setFilter({ mode: 'date', dayMs: chosenDay.getTime() });
 
     await waitUntil(() => expect(Object.keys(tracks.dateSessions.store.getState().recordsById)).toEqual([session.id]));
+});
+
+test('a late response for one date is not taken as the list of the next chosen date', async () => {
+    const { platform, sync, tracks } = await startPhone((await createTeamWithTractor()).anna);
+    const { sendRequest } = platform.network;
+    const [firstDayMs, secondDayMs] = [3, 2].map((dayCount) => subDays(Date.now(), dayCount).getTime());
+    jest.spyOn(platform.network, 'sendRequest').mockImplementation(async (request, signal) => {
+        const from = new URL(request.url).searchParams.get('from');
+        if (from === getDayInterval(secondDayMs).from) throw new Error('No connection');
+        if (from === getDayInterval(firstDayMs).from) tracks.setFilter({ mode: 'date', dayMs: secondDayMs });
+        return sendRequest(request, signal);
+    });
+
+    tracks.setFilter({ mode: 'date', dayMs: firstDayMs });
+    await waitUntil(() => expect(sync.store.getState().errorTexts.trackSessions).toBeDefined());
+
+    expect(tracks.dateSessions.store.getState().isLoaded).toBe(false);
 });

@@ -5,6 +5,7 @@ import { buildChatSections } from '@services/chat/chatSections';
 import { describeConversation, describeNewChat } from '@services/chat/chatTarget';
 import { applyPendingMessages } from '@services/chat/pendingMessages';
 import { getUnreadCount } from '@services/chat/readMarkers';
+import { getPerson } from '@services/session/profileService';
 
 import type { Phone } from './phone';
 
@@ -32,7 +33,7 @@ export function getChat(phone: Phone, conversationId: string) {
 }
 
 export function createNewChat({ user }: ApiUser) {
-    return describeNewChat({ userId: user.id, displayName: user.displayName, colour: user.colour });
+    return describeNewChat(getPerson(user));
 }
 
 export function sendText(phone: Phone, conversationId: string, text: string) {

@@ -5,7 +5,7 @@ import { decodeChunks } from '@services/tracks/chunks';
 import { getDistanceM } from '@util/geo';
 
 import { createTeamWithTractor } from './machines';
-import { type Phone, startPhone, waitForSynchronization } from './phone';
+import { type Phone, startPhone } from './phone';
 import { waitUntil } from './waitUntil';
 
 const ORIGIN = { lat: 52, lng: 10 };
@@ -38,11 +38,6 @@ export async function driveNorth(phone: Phone, distanceM: number) {
     const startMs = getLastActivityMs(recording) - recording.clockOffsetMs;
     const route = [start, moveNorth(start, distanceM)];
     await phone.platform.location.emitReadings(createRouteReadings(route, { speedMps: SPEED_MPS, startMs }));
-}
-
-export async function reconnectPhone(phone: Phone) {
-    phone.platform.network.setOnline(true);
-    await waitForSynchronization(phone);
 }
 
 /** Returns how far north the phone's copy of a line reaches, to the nearest 10 m. */

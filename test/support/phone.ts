@@ -41,6 +41,11 @@ export async function waitForSynchronization(phone: Phone) {
     await phone.sync.synchronizeState();
 }
 
+export async function reconnectPhone(phone: Phone) {
+    phone.platform.network.setOnline(true);
+    await waitForSynchronization(phone);
+}
+
 /** Returns a synchronized phone that is signed in with the token of apiUser. */
 export async function startPhone(apiUser: ApiUser) {
     const phone = createPhone(createPhonePlatform(apiUser.serverUrl));

@@ -8,7 +8,7 @@ import type { TaskFields } from '@services/tasks/taskChange';
 import { EMPTY_TIMELINE, listStoredEntries } from '@services/tasks/timelineCache';
 
 import { createTeam } from './accounts';
-import { type Phone, waitForSynchronization } from './phone';
+import { type Phone } from './phone';
 
 /** Creates a team with a task that Maria assigned to Tom an hour ago. */
 export async function createTeamWithTask(overrides: Partial<TaskCreation> = {}) {
@@ -51,9 +51,4 @@ export async function fetchHistory({ api }: ApiUser, id: string) {
 
 export function fetchTask({ api }: ApiUser, id: string) {
     return readResponse(api.GET('/tasks/{id}', { params: { path: { id } } }));
-}
-
-export async function reconnectPhone(phone: Phone) {
-    phone.platform.network.setOnline(true);
-    await waitForSynchronization(phone);
 }

@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { ApiError } from '@api/errors';
+import { pressButton } from '@test/support/pressButton';
 import { renderApp } from '@test/support/renderApp';
 
 /** Opens the screen from the notice of a refused create, on which a comment depends. A retry succeeds. */
@@ -20,10 +21,6 @@ async function openRefusedChange() {
     });
     await pressButton('Open');
     return { ...services, sendPayload };
-}
-
-async function pressButton(name: string) {
-    await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a refused change is listed with its reason, and what depends on it as waiting', async () => {

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Me, Placemark } from '@api/schema';
 import { createReading } from '@test/fakes/location';
 import { buildPlacemark } from '@test/support/buildPlacemark';
+import { pressButton } from '@test/support/pressButton';
 import { ADMIN, renderApp } from '@test/support/renderApp';
 
 const MEMBER: Me = { ...ADMIN, membership: { ...ADMIN.membership!, role: 'member' } };
@@ -11,10 +12,6 @@ async function openPlaces(items: Placemark[], me = ADMIN) {
     const services = await renderApp({ me, routes: { 'GET /placemarks': () => ({ items }) } });
     await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Places' })));
     return services;
-}
-
-function pressButton(name: string | RegExp) {
-    return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 test('an empty list shows "No placemarks – long-press the map to add one"', async () => {
@@ -34,6 +31,31 @@ test('of 2,000 placemarks, only the nearest few are rendered', async () => {
     const titles = screen.getAllByText(/^Drain \d+$/);
     expect(titles[0]).toHaveTextContent('Drain 1999');
     expect(titles.length).toBeLessThan(30);
+});
+
+test('without a position the list says that it is sorted by name', async () => {
+    await openPlaces([buildPlacemark()]);
+
+    expect(screen.getByText('Sorted by name')).toBeOnTheScreen();
+});
+
+test('a category chip hides the other types', async () => {
+    await openPlaces([buildPlacemark(), buildPlacemark({ name: 'Diesel tank', type: 'fuel' })]);
+
+    await pressButton('Fuel', 'radio');
+
+    expect(screen.getByText('Diesel tank')).toBeOnTheScreen();
+    expect(screen.queryByText('Pond drain')).toBeNull();
+});
+
+test('Delete placemark takes effect after a confirmation', async () => {
+    const { placemarks } = await openPlaces([buildPlacemark()]);
+    await pressButton(/^Pond drain/);
+
+    await pressButton('Delete placemark');
+    await pressButton('Delete');
+
+    expect(placemarks.store.getState().placemarksById).toEqual({});
 });
 
 test("a member can edit a teammate's placemark but is not offered to delete it", async () => {

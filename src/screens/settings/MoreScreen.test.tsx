@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Me } from '@api/schema';
+import { pressButton } from '@test/support/pressButton';
 import { ADMIN, renderApp } from '@test/support/renderApp';
 import { enqueueChange } from '@test/support/unsentChange';
 
@@ -9,10 +10,6 @@ const MEMBER: Me = {
     farm: { ...ADMIN.farm!, ownerId: 'tom' },
     membership: { ...ADMIN.membership!, role: 'member' },
 };
-
-async function pressButton(name: string | RegExp) {
-    await act(async () => void fireEvent.press(screen.getByRole('button', { name })));
-}
 
 async function openMore(options?: Parameters<typeof renderApp>[0]) {
     const services = await renderApp(options);

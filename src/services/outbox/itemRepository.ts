@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { StorageError } from '@api/errors';
 import type { KeyValueStorage } from '@platform/storage';
 
 import type { OutboxItem } from './outboxItem';
@@ -15,7 +16,7 @@ export interface ItemRepository {
     store: StoreApi<OutboxState>;
     getItems(): OutboxItem[];
     restoreItems(): Promise<void>;
-    /** Stores the item, and only then shows it. Rejects if the storage does. */
+    /** Stores the item, and only then shows it. Rejects with StorageError. */
     appendItem(item: Omit<OutboxItem, 'sequence'>): Promise<void>;
     /** Applies changes to the matching items at once, and then stores them. */
     updateItems(isMatch: (item: OutboxItem) => boolean, changes: Partial<OutboxItem>): Promise<void>;
@@ -62,7 +63,7 @@ export function createItemRepository(storage: KeyValueStorage): ItemRepository {
             writeMutex.runExclusive(async () => {
                 lastSequence += 1;
                 const item = { ...newItem, sequence: lastSequence };
-                await writeItems([item]);
+                await writeItems([item]).catch((cause: unknown) => Promise.reject(new StorageError(cause)));
                 store.setState({ items: [...getItems(), item] });
             }),
         async updateItems(isMatch, changes) {

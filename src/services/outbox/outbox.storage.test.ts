@@ -1,4 +1,4 @@
-import { ConnectionError } from '@api/errors';
+import { ConnectionError, describeError, StorageError } from '@api/errors';
 import { createApiError, createOutboxHarness, restartOutbox } from '@test/support/outboxHarness';
 
 /** Phones hold items in this format, so it must stay readable. */
@@ -74,9 +74,18 @@ test('an item that cannot be stored is rejected and not queued', async () => {
     const harness = createOutboxHarness();
     jest.spyOn(harness.storage, 'writeEntries').mockRejectedValueOnce(new Error('disk full'));
 
-    await expect(harness.enqueueItem('create')).rejects.toThrow('disk full');
+    await expect(harness.enqueueItem('create')).rejects.toThrow(StorageError);
 
     expect(harness.getItems()).toEqual([]);
+});
+
+test('the error text of an item that cannot be stored names the remedy', async () => {
+    const harness = createOutboxHarness();
+    jest.spyOn(harness.storage, 'writeEntries').mockRejectedValueOnce(new Error('disk full'));
+
+    const errorText = await harness.enqueueItem('create').catch(describeError);
+
+    expect(errorText).toBe('Not saved. Free some storage space on this phone');
 });
 
 test('an item is retried although its retry state could not be stored', async () => {

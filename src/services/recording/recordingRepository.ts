@@ -6,7 +6,7 @@ import type { KeyValueStorage } from '@platform/storage';
 import { CHUNK_SIZE } from '../tracks/chunks';
 import type { RecordedPoint, Recording } from './recording';
 
-/** Holds the recording in memory and in storage. Each point and chunk has its own key, so a write holds only news. */
+/** Holds the recording in memory and in storage. With a key per point and chunk, a write holds only changes. */
 export interface RecordingRepository {
     store: StoreApi<{ recording: Recording | null }>;
     getRecording(): Recording | null;

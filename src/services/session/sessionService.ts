@@ -61,8 +61,7 @@ export function createSessionService(dependencies: Dependencies): SessionService
     }
 
     async function endSessionAndDiscardOutbox(tokensToRevoke?: string[]): Promise<void> {
-        await endSession(tokensToRevoke);
-        await outbox.discardItems(() => true);
+        await endSession(tokensToRevoke).finally(() => outbox.discardItems(() => true));
     }
 
     const revokeEndedSessions = coalesceCalls(async () => {
@@ -96,8 +95,11 @@ export function createSessionService(dependencies: Dependencies): SessionService
         startSession,
         async signOut() {
             const { token, tokensToRevoke } = credentials.store.getState();
-            await endSessionAndDiscardOutbox(token ? [...tokensToRevoke, token] : tokensToRevoke);
-            void revokeEndedSessions();
+            try {
+                await endSessionAndDiscardOutbox(token ? [...tokensToRevoke, token] : tokensToRevoke);
+            } finally {
+                void revokeEndedSessions();
+            }
         },
         async deleteAccount() {
             const isRetry = isDeletionPending;

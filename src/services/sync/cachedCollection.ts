@@ -37,8 +37,8 @@ interface CollectionOptions<Item> {
     fetchPage(request: PageRequest): PendingResponse<{ items: Item[]; nextCursor?: string | null }>;
     /** If true, the list is empty for a user without a farm, and fetchPage is not called. */
     requiresFarm?: boolean;
-    /** While this returns false, the list is empty, and fetchPage is not called. */
-    isEnabled?(): boolean;
+    /** Identifies the query of fetchPage. A response to an earlier query is dropped, and null gives an empty list. */
+    getQueryKey?(): string | null;
     /** Returns whether putRecord must ignore incoming, because replies and events can arrive out of order. */
     isOutdated?(incoming: Item, stored: Item): boolean;
 }
@@ -54,7 +54,7 @@ type Dependencies = Pick<CoreServices, 'cache' | 'sync' | 'profile'>;
 
 export function createCachedCollection<Item>(
     { cache, sync, profile }: Dependencies,
-    { name, storeName = name, getId, fetchPage, requiresFarm, isEnabled, isOutdated }: CollectionOptions<Item>,
+    { name, storeName = name, getId, fetchPage, requiresFarm, getQueryKey, isOutdated }: CollectionOptions<Item>,
 ): CachedCollection<Item> {
     const store = cache.createStore<CollectionState<Item>>(storeName, { recordsById: {}, isLoaded: false, pages: [] });
     // A response may have been produced before these changes, so it must not undo them.
@@ -101,16 +101,18 @@ export function createCachedCollection<Item>(
 
     sync.addFetcher(name, async () => {
         const farmId = profile.getFarmId();
+        const queryKey = getQueryKey?.();
         const records = new Map<string, Item>();
         const pages: PageVersion[] = [];
         idsChangedDuringFetch.clear();
-        let hasMorePages = (farmId !== null || !requiresFarm) && (isEnabled?.() ?? true);
+        let hasMorePages = (farmId !== null || !requiresFarm) && queryKey !== null;
         while (hasMorePages) {
             const page = await loadPage(farmId ?? '', pages, records);
             pages.push(page);
             hasMorePages = page.nextCursor !== undefined;
         }
-        if (profile.getFarmId() === farmId) storeFetchedRecords(records, pages);
+        if (profile.getFarmId() === farmId && getQueryKey?.() === queryKey) storeFetchedRecords(records, pages);
+        else void sync.refreshCollection(name);
     });
 
     return {

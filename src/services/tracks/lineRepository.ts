@@ -8,7 +8,7 @@ import { mergeChunks } from './chunks';
 
 export type TrackLine = Pick<TrackLineUpdate, 'revision' | 'chunks'>;
 
-/** Holds the lines of sessions in memory and in storage. Each chunk has its own key, so a write holds only news. */
+/** Holds the lines of sessions in memory and in storage. Each chunk has its own key, so a write holds only changes. */
 export interface LineRepository {
     /** Lines by session id. */
     store: StoreApi<Record<string, TrackLine>>;

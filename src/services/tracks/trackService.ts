@@ -46,7 +46,7 @@ export function createTrackService(core: CoreServices): TrackService {
             name: 'trackSessions',
             storeName,
             requiresFarm: true,
-            isEnabled: () => getInterval() !== null,
+            getQueryKey: () => getInterval()?.from ?? null,
             getId: (session) => session.id,
             isOutdated: (incoming, stored) => incoming.revision <= stored.revision,
             fetchPage({ farmId, cursor, headers }) {

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { readResponse } from '@api/httpClient';
+import { createTask } from '@dev/tasks';
 import { startDeployment, switchInstance } from '@test/support/deployment';
 import { shareFix } from '@test/support/fixes';
+import { removeMember } from '@test/support/membership';
 import { startPhone } from '@test/support/phone';
 import { waitUntil } from '@test/support/waitUntil';
 
@@ -32,9 +32,8 @@ test('a member on the other instance receives no fix after the removal', async (
     const { anna, tom, farm, phone } = await startTwoInstances();
     const receiveFix = jest.fn();
     phone.socket.addEventListener('location:changed', receiveFix);
-    const params = { path: { farmId: farm.id, userId: tom.user.id } };
 
-    await readResponse(anna.api.DELETE('/farms/{farmId}/members/{userId}', { params }));
+    await removeMember(anna, farm.id, tom);
     await shareFix(anna, { lat: 52.1 });
 
     // Events arrive in commit order, so this later change shows that the fix is not still on its way.
@@ -47,9 +46,8 @@ test('a member on the other instance receives no fix after the removal', async (
 
 test('each queued and periodic job runs once', async () => {
     const { anna, tom, farm, queryRows } = await startTwoInstances();
-    const body = { id: randomUUID(), title: 'Change tractor oil', assigneeId: tom.user.id };
 
-    await readResponse(anna.api.POST('/farms/{farmId}/tasks', { params: { path: { farmId: farm.id } }, body }));
+    await createTask(anna, farm.id, tom);
 
     await waitUntil(async () => {
         const runCounts = await queryRows(`
