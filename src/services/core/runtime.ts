@@ -11,9 +11,13 @@ export interface Runtime {
     disposeServices(): Promise<void>;
 }
 
+/** After this long without a socket, for example on a network that blocks WebSockets, HTTP is tried alone. */
+export const CONNECT_WAIT_MS = 4000;
+
 export function createRuntime(core: CoreServices): Runtime {
     const { platform, cache, credentials, lifecycle, outbox, session, socket, sync } = core;
     let restoration: Promise<void> | undefined;
+    let synchronizationTimer: ReturnType<typeof setTimeout> | undefined;
     let subscriptions: Unsubscribe[] | undefined;
 
     async function loadStoredState(): Promise<void> {
@@ -41,8 +45,18 @@ export function createRuntime(core: CoreServices): Runtime {
     }
 
     function resumeActivity(): void {
+        clearTimeout(synchronizationTimer);
         if (!socket.isConnected()) reconnectSocket();
         void sync.synchronizeState();
+        sendPendingChanges();
+    }
+
+    /** Leaves the resynchronization to the connect, which would repeat one that started earlier. */
+    function resumeInForeground(): void {
+        if (socket.isConnected()) return resumeActivity();
+        clearTimeout(synchronizationTimer);
+        synchronizationTimer = setTimeout(sync.synchronizeState, CONNECT_WAIT_MS);
+        reconnectSocket();
         sendPendingChanges();
     }
 
@@ -52,7 +66,7 @@ export function createRuntime(core: CoreServices): Runtime {
 
     socket.addEventListener('collection:changed', ({ collection }) => sync.refreshCollection(collection));
     lifecycle.connected.addListener(resumeActivity);
-    lifecycle.enteredForeground.addListener(resumeActivity);
+    lifecycle.enteredForeground.addListener(resumeInForeground);
     lifecycle.sessionStarted.addListener(resumeActivity);
     lifecycle.sessionEnding.addListener(socket.closeConnection);
     lifecycle.enteredBackground.addListener(outbox.releaseHeldItems);
@@ -74,6 +88,7 @@ export function createRuntime(core: CoreServices): Runtime {
             subscriptions?.forEach((unsubscribe) => unsubscribe());
             socket.closeConnection();
             outbox.stopSending();
+            clearTimeout(synchronizationTimer);
             sync.cancelRetries();
             await lifecycle.disposed.emitEvent();
             await cache.flushChanges();
