@@ -13,7 +13,7 @@ import (
 )
 
 // pageSpan is the size of the range of seq values that one page covers.
-const pageSpan = 250
+const pageSpan = 500
 
 // sharedPlacemarks selects the id and seq of each placemark that is shared with the user $1.
 const sharedPlacemarks = `(

@@ -38,7 +38,7 @@ func listPages(client *Client) []api.PlacemarkList {
 func TestPagesHoldEveryPlacemarkOnce(t *testing.T) {
 	t.Parallel()
 	farm := StartServer(t).CreateFarm("North Field")
-	insertPlacemarks(t, farm, 600)
+	insertPlacemarks(t, farm, 1200)
 
 	listedIDs := map[uuid.UUID]bool{}
 	for _, page := range listPages(farm.Owner) {
@@ -48,13 +48,13 @@ func TestPagesHoldEveryPlacemarkOnce(t *testing.T) {
 		}
 	}
 
-	assert.Len(t, listedIDs, 600)
+	assert.Len(t, listedIDs, 1200)
 }
 
 func TestDeletionLeavesOtherPagesUnchanged(t *testing.T) {
 	t.Parallel()
 	farm := StartServer(t).CreateFarm("North Field")
-	insertPlacemarks(t, farm, 600)
+	insertPlacemarks(t, farm, 1200)
 	originalPages := listPages(farm.Owner)
 	require.Len(t, originalPages, 3)
 
@@ -67,7 +67,7 @@ func TestFriendsListHasNoEmptyPages(t *testing.T) {
 	t.Parallel()
 	farm := StartServer(t).CreateFarm("North Field")
 	rob, _ := farm.AddFriend("Rob Fischer")
-	insertPlacemarks(t, farm, 600)
+	insertPlacemarks(t, farm, 1200)
 
 	shared, _ := farm.AddPlacemark(farm.Owner, rob)
 
