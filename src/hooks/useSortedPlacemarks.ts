@@ -22,14 +22,13 @@ const ORIGIN_THRESHOLD_M = 10;
 export function useSortedPlacemarks({ type, farmId, searchText }: PlacemarkFilter): SortedPlacemarks {
     const allPlacemarks = usePlacemarks();
     const origin = useSortOrigin();
-    const matchingPlacemarks = useMemo(
-        () => filterPlacemarks(allPlacemarks, { type, farmId, searchText }),
-        [allPlacemarks, type, farmId, searchText],
+    // Sorting comes before filtering, so that a keystroke in the search field does not repeat it.
+    const sortedPlacemarks = useMemo(() => sortPlacemarks(allPlacemarks, origin), [allPlacemarks, origin]);
+    const placemarks = useMemo(
+        () => filterPlacemarks(sortedPlacemarks, { type, farmId, searchText }),
+        [sortedPlacemarks, type, farmId, searchText],
     );
-    return {
-        placemarks: useMemo(() => sortPlacemarks(matchingPlacemarks, origin), [matchingPlacemarks, origin]),
-        origin,
-    };
+    return { placemarks, origin };
 }
 
 /** Follows the phone's position in steps of ORIGIN_THRESHOLD_M, and only while the screen is focused. */
