@@ -4,7 +4,10 @@ import { type Control, Controller, type FieldPathByValue, type FieldValues } fro
 
 import TextField, { type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues> extends Omit<TextFieldProps, 'value' | 'errorText' | 'ref'> {
+export interface FormTextFieldProps<Values extends FieldValues> extends Omit<
+    TextFieldProps,
+    'value' | 'errorText' | 'ref'
+> {
     control: Control<Values>;
     name: FieldPathByValue<Values, string>;
 }

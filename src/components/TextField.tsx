@@ -6,7 +6,7 @@ import { countCharacters } from '@util/text';
 import { INPUT_TEXT_STYLE, MAX_FONT_SCALE, RADII, SIZES, SPACING } from '@util/theme';
 
 import FieldError from './FieldError';
-import FieldLabel from './FieldLabel';
+import FieldGroup from './FieldGroup';
 import Icon, { type IconSource } from './Icon';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'onFocus' | 'onBlur'> {
@@ -36,12 +36,11 @@ export default function TextField(props: TextFieldProps): ReactElement {
     };
 
     return (
-        <View style={styles.field}>
-            <FieldLabel
-                label={label}
-                hint={showsCounter ? `${characterCount} / ${characterLimit}` : hint}
-                hintColor={showsCounter && characterCount > characterLimit ? 'danger' : 'muted'}
-            />
+        <FieldGroup
+            label={label}
+            hint={showsCounter ? `${characterCount} / ${characterLimit}` : hint}
+            hintColor={showsCounter && characterCount > characterLimit ? 'danger' : 'muted'}
+        >
             <View style={styles.row}>
                 <View style={[styles.box, boxColors]}>
                     {icon && <Icon source={icon} color={colors.muted} />}
@@ -59,12 +58,11 @@ export default function TextField(props: TextFieldProps): ReactElement {
                 {action}
             </View>
             <FieldError text={errorText} />
-        </View>
+        </FieldGroup>
     );
 }
 
 const styles = StyleSheet.create({
-    field: { gap: SPACING.s },
     row: { flexDirection: 'row', gap: SPACING.s },
     box: {
         flex: 1,

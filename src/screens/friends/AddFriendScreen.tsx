@@ -13,9 +13,9 @@ import AppText from '@components/AppText';
 import Button from '@components/Button';
 import FactList, { type Fact } from '@components/FactList';
 import FormScrollView from '@components/FormScrollView';
-import FormTextField from '@components/FormTextField';
 import OfflineStrip from '@components/OfflineStrip';
 import Screen from '@components/Screen';
+import ShortCodeField from '@components/ShortCodeField';
 import StackHeader from '@components/StackHeader';
 import { useServices } from '@hooks/useServices';
 import { SPACING } from '@util/theme';
@@ -64,16 +64,11 @@ export default function AddFriendScreen({ route }: StaticScreenProps<{ farmId: s
                 <AppText color='muted'>
                     Ask the service provider for their code. They find it in Headland under More, Friends.
                 </AppText>
-                <FormTextField
+                <ShortCodeField
                     control={control}
                     name='friendCode'
                     label='Friend code'
-                    hint='8 characters'
-                    placeholder='XXXX XXXX'
                     autoFocus
-                    autoCapitalize='characters'
-                    autoComplete='off'
-                    autoCorrect={false}
                     returnKeyType='send'
                     onSubmitEditing={() => sendRequest()}
                 />

@@ -12,7 +12,7 @@ import { createTextSchema } from '@api/textSchema';
 import ActionBar from '@components/ActionBar';
 import Button from '@components/Button';
 import ColorPicker from '@components/ColorPicker';
-import FieldLabel from '@components/FieldLabel';
+import FieldGroup from '@components/FieldGroup';
 import FormScrollView from '@components/FormScrollView';
 import FormTextField from '@components/FormTextField';
 import { MACHINE_COLORS, MACHINE_KINDS } from '@components/machineKinds';
@@ -26,7 +26,7 @@ import { useDiscardGuard } from '@hooks/useDiscardGuard';
 import { useMachines } from '@hooks/useMachines';
 import { useServices } from '@hooks/useServices';
 import type { MachineFields } from '@services/machines/machineService';
-import { FIXED_COLORS, SPACING } from '@util/theme';
+import { FIXED_COLORS } from '@util/theme';
 
 import MachineActions from './MachineActions';
 
@@ -85,17 +85,15 @@ export default function MachineEditorScreen({ route }: StaticScreenProps<{ machi
                     characterLimit={TEXT_LIMITS.MachineName.maxLength}
                     enterKeyHint='done'
                 />
-                <View style={styles.field}>
-                    <FieldLabel label='Kind' />
+                <FieldGroup label='Kind'>
                     <TilePicker
                         label='Kind'
                         options={KIND_OPTIONS}
                         selectedValue={kind.value}
                         onSelect={kind.onChange}
                     />
-                </View>
-                <View style={styles.field}>
-                    <FieldLabel label='Colour' hint='For its tracks on the map' />
+                </FieldGroup>
+                <FieldGroup label='Colour' hint='For its tracks on the map'>
                     <ColorPicker
                         palette={MACHINE_COLORS}
                         columnCount={5}
@@ -103,7 +101,7 @@ export default function MachineEditorScreen({ route }: StaticScreenProps<{ machi
                         selectedColor={colour.value}
                         onSelect={colour.onChange}
                     />
-                </View>
+                </FieldGroup>
                 {machine && (
                     <MachineActions machine={machine} onArchivedChange={(archived) => save.runAction({ archived })} />
                 )}
@@ -117,5 +115,4 @@ export default function MachineEditorScreen({ route }: StaticScreenProps<{ machi
 
 const styles = StyleSheet.create({
     preview: { alignItems: 'center' },
-    field: { gap: SPACING.s },
 });

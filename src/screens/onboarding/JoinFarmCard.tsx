@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { describeError } from '@api/errors';
 import { createShortCodeSchema } from '@api/shortCodeSchema';
 import Button from '@components/Button';
-import FormTextField from '@components/FormTextField';
+import ShortCodeField from '@components/ShortCodeField';
 import { useServices } from '@hooks/useServices';
 
 import ChoiceCard from './ChoiceCard';
@@ -31,15 +31,10 @@ export default function JoinFarmCard({ prepareSubmission }: FarmFormProps): Reac
 
     return (
         <ChoiceCard icon='people' title='Join a farm' text='Ask your admin for the invite code.'>
-            <FormTextField
+            <ShortCodeField
                 control={form.control}
                 name='inviteCode'
                 label='Invite code'
-                hint='8 characters'
-                placeholder='XXXX XXXX'
-                autoCapitalize='characters'
-                autoComplete='off'
-                autoCorrect={false}
                 enterKeyHint='done'
                 onSubmitEditing={() => joinFarm()}
                 action={

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import ColorPicker from '@components/ColorPicker';
-import FieldLabel from '@components/FieldLabel';
+import FieldGroup from '@components/FieldGroup';
 import { useMe } from '@hooks/useMe';
 import { useMembers } from '@hooks/useTeam';
 import { MEMBER_COLOURS } from '@services/session/profileRules';
 import { getFirstName } from '@util/text';
-import { FIXED_COLORS, SPACING } from '@util/theme';
+import { FIXED_COLORS } from '@util/theme';
 
 interface MemberColourPickerProps {
     selectedColour: string;
@@ -19,12 +18,11 @@ export default function MemberColourPicker({ selectedColour, onSelect }: MemberC
     const { user } = useMe();
     const teammate = useMembers().find(({ userId, colour }) => userId !== user.id && colour === selectedColour);
     return (
-        <View style={styles.field}>
-            <FieldLabel
-                label='Your colour'
-                hint={teammate && `${getFirstName(teammate.displayName)} has this colour too`}
-                hintColor='warning'
-            />
+        <FieldGroup
+            label='Your colour'
+            hint={teammate && `${getFirstName(teammate.displayName)} has this colour too`}
+            hintColor='warning'
+        >
             <ColorPicker
                 palette={MEMBER_COLOURS}
                 selectedColor={selectedColour}
@@ -32,10 +30,6 @@ export default function MemberColourPicker({ selectedColour, onSelect }: MemberC
                 columnCount={6}
                 onSelect={onSelect}
             />
-        </View>
+        </FieldGroup>
     );
 }
-
-const styles = StyleSheet.create({
-    field: { gap: SPACING.s },
-});

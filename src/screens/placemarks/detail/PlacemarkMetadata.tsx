@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { Placemark } from '@api/schema';
 import Avatar from '@components/Avatar';
 import IconTile from '@components/IconTile';
@@ -11,12 +13,10 @@ import { useNowMs } from '@hooks/useNowMs';
 import { FORMER_MEMBER_NAME } from '@util/text';
 import { formatDayAndTime } from '@util/time';
 
-const DATE_REFRESH_INTERVAL_MS = 60_000;
-
 /** Who added a placemark and when, and who sees it. */
 export default function PlacemarkMetadata({ placemark }: { placemark: Placemark }): ReactElement {
     const { user, farm } = useMe();
-    const nowMs = useNowMs(DATE_REFRESH_INTERVAL_MS);
+    const nowMs = useNowMs(millisecondsInMinute);
     const friendNames = useFriends()
         .filter(({ userId }) => placemark.sharedFriendIds.includes(userId))
         .map(({ displayName }) => displayName);

@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 
 import type { Photo } from '@api/schema';
 import AppText from '@components/AppText';
-import FieldLabel from '@components/FieldLabel';
+import FieldGroup from '@components/FieldGroup';
 import Icon from '@components/Icon';
 import PhotoViewer from '@components/PhotoViewer';
 import Touchable from '@components/Touchable';
@@ -65,11 +65,7 @@ export default function PhotosField({ control, placemarkId, onBeforePick }: Phot
 
     const countText = `${photos.length} / ${MAX_PLACEMARK_PHOTOS}`;
     return (
-        <View style={styles.field}>
-            <FieldLabel
-                label='Photos'
-                hint={remainingCount > 0 ? countText : `Remove one to add another · ${countText}`}
-            />
+        <FieldGroup label='Photos' hint={remainingCount > 0 ? countText : `Remove one to add another · ${countText}`}>
             <View style={styles.grid}>
                 {photos.map((photo, index) => (
                     <View key={photo.id} style={styles.cell}>
@@ -115,12 +111,11 @@ export default function PhotosField({ control, placemarkId, onBeforePick }: Phot
                     onClose={() => setViewedIndex(null)}
                 />
             )}
-        </View>
+        </FieldGroup>
     );
 }
 
 const styles = StyleSheet.create({
-    field: { gap: SPACING.s },
     grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
     cell: { width: '25%', height: 88, padding: SPACING.xs },
     tile: { flex: 1, borderRadius: RADII.tile, overflow: 'hidden' },

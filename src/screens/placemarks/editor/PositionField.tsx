@@ -7,11 +7,12 @@ import { useController } from 'react-hook-form';
 import type { PlacemarkType } from '@api/schema';
 import AppText from '@components/AppText';
 import FieldError from '@components/FieldError';
-import FieldLabel from '@components/FieldLabel';
+import FieldGroup from '@components/FieldGroup';
 import Icon from '@components/Icon';
 import Touchable from '@components/Touchable';
 import { useColors } from '@hooks/useColors';
 import { useLocationAccess } from '@hooks/useLocationAccess';
+import { isAccurateReading } from '@services/location/readings';
 import { type PlacemarkPosition, shouldAdoptReading } from '@services/placemarks/placemarkForm';
 import { formatCoordinates } from '@util/coordinateText';
 import { RADII, SPACING } from '@util/theme';
@@ -26,8 +27,6 @@ interface PositionFieldProps {
     type: PlacemarkType;
 }
 
-const MAX_RELIABLE_ACCURACY_M = 50;
-
 export default function PositionField({ control, type }: PositionFieldProps): ReactElement {
     const navigation = useNavigation();
     const colors = useColors();
@@ -41,14 +40,13 @@ export default function PositionField({ control, type }: PositionFieldProps): Re
     }, [position, reading, onChange]);
 
     const title = getTitle(position, isAvailable);
-    const isInaccurate = (position?.accuracyM ?? 0) > MAX_RELIABLE_ACCURACY_M;
+    const isInaccurate = !isAccurateReading({ accuracyM: position?.accuracyM ?? null });
     return (
-        <View style={styles.field}>
-            <FieldLabel
-                label='Position'
-                hint={isInaccurate ? 'Weak GPS: check it on the map' : `Tap the map to ${position ? 'move' : 'set'} it`}
-                hintColor={isInaccurate ? 'warning' : 'muted'}
-            />
+        <FieldGroup
+            label='Position'
+            hint={isInaccurate ? 'Weak GPS: check it on the map' : `Tap the map to ${position ? 'move' : 'set'} it`}
+            hintColor={isInaccurate ? 'warning' : 'muted'}
+        >
             <View style={[styles.card, { backgroundColor: colors.subtle }]}>
                 <Touchable
                     aria-label={`${title}. Choose on the map`}
@@ -72,7 +70,7 @@ export default function PositionField({ control, type }: PositionFieldProps): Re
                 <OwnPositionButton reading={reading} onSelect={onChange} />
             </View>
             <FieldError text={fieldState.error?.message} />
-        </View>
+        </FieldGroup>
     );
 }
 
@@ -83,7 +81,6 @@ function getTitle(position: PlacemarkPosition | null, isLocationAvailable: boole
 }
 
 const styles = StyleSheet.create({
-    field: { gap: SPACING.s },
     card: { flexDirection: 'row', alignItems: 'center', borderRadius: RADII.control, overflow: 'hidden' },
     content: { flex: 1, flexDirection: 'row', gap: SPACING.m },
     map: { width: 104, minHeight: 96 },

@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 
 import type { PlacemarkVisibility } from '@api/schema';
 import AppText from '@components/AppText';
-import FieldLabel from '@components/FieldLabel';
+import FieldGroup from '@components/FieldGroup';
 import Touchable from '@components/Touchable';
 import { useColors } from '@hooks/useColors';
 import { RADII, SPACING } from '@util/theme';
@@ -28,17 +28,15 @@ export default function VisibilityField({ control, isEditable }: VisibilityField
     const { field } = useController({ control, name: 'visibility' });
     if (!isEditable) {
         return (
-            <View style={styles.field}>
-                <FieldLabel label='Visible to' />
+            <FieldGroup label='Visible to'>
                 <AppText variant='label' color='muted'>
                     {VISIBILITY_LABELS[field.value]}. Only an admin or the person who added it can change this.
                 </AppText>
-            </View>
+            </FieldGroup>
         );
     }
     return (
-        <View style={styles.field}>
-            <FieldLabel label='Visible to' />
+        <FieldGroup label='Visible to'>
             <View
                 role='radiogroup'
                 aria-label='Visible to'
@@ -67,12 +65,11 @@ export default function VisibilityField({ control, isEditable }: VisibilityField
                 })}
             </View>
             {field.value === 'farmAndFriends' && <SharedFriendsField control={control} />}
-        </View>
+        </FieldGroup>
     );
 }
 
 const styles = StyleSheet.create({
-    field: { gap: SPACING.s },
     segments: { flexDirection: 'row', padding: 2, borderRadius: RADII.control },
     segment: { flex: 1, justifyContent: 'center', padding: SPACING.xs, borderRadius: RADII.tile },
 });

@@ -4,13 +4,13 @@ import { useController, useWatch } from 'react-hook-form';
 
 import Avatar from '@components/Avatar';
 import FieldError from '@components/FieldError';
+import FieldGroup from '@components/FieldGroup';
 import { useFriends } from '@hooks/useFriends';
 import { useMembers } from '@hooks/useTeam';
 import { FORMER_MEMBER_NAME } from '@util/text';
 
 import { TILE_SIZE } from '../useTaskLinks';
 import AssigneePickerSheet from './AssigneePickerSheet';
-import FieldGroup from './FieldGroup';
 import PickerField from './PickerField';
 import type { TaskFormControl } from './useTaskForm';
 

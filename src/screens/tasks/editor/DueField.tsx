@@ -7,6 +7,7 @@ import { useController } from 'react-hook-form';
 
 import ChipGroup, { type ChipOption } from '@components/ChipGroup';
 import DatePickerSheet from '@components/DatePickerSheet';
+import FieldGroup from '@components/FieldGroup';
 import IconTile from '@components/IconTile';
 import { useNowMs } from '@hooks/useNowMs';
 import { SPACING } from '@util/theme';
@@ -14,7 +15,6 @@ import { formatDayAndTime } from '@util/time';
 
 import { TILE_SIZE } from '../useTaskLinks';
 import { type DueChoice, findDayChoice, getDueDate } from './dueChoices';
-import FieldGroup from './FieldGroup';
 import PickerField from './PickerField';
 import type { TaskFormControl } from './useTaskForm';
 

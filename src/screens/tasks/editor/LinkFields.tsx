@@ -2,12 +2,12 @@ import { type ReactElement, useState } from 'react';
 
 import { useController } from 'react-hook-form';
 
+import FieldGroup from '@components/FieldGroup';
 import MachinePickerSheet from '@components/MachinePickerSheet';
 import PlacemarkPickerSheet from '@components/PlacemarkPickerSheet';
 import { useMe } from '@hooks/useMe';
 
 import { useMachineLink, usePlacemarkLink } from '../useTaskLinks';
-import FieldGroup from './FieldGroup';
 import PickerField from './PickerField';
 import type { TaskFormControl } from './useTaskForm';
 

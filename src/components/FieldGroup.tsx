@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import FieldLabel from '@components/FieldLabel';
 import { SPACING } from '@util/theme';
+
+import FieldLabel from './FieldLabel';
 
 interface FieldGroupProps extends ComponentProps<typeof FieldLabel> {
     children: ReactNode;
