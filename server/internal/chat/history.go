@@ -8,6 +8,7 @@ import (
 
 	"headland/internal/api"
 	"headland/internal/feature"
+	"headland/internal/optional"
 	"headland/internal/pagination"
 	"headland/internal/postgres"
 )
@@ -23,10 +24,7 @@ type seqRange struct {
 
 // parseSeqRange returns the requested range, limited to the messages 1 to lastSeq.
 func parseSeqRange(params api.ListMessagesParams, lastSeq int) (seqRange, error) {
-	bounds := seqRange{BeforeSeq: math.MaxInt}
-	if params.BeforeSeq != nil {
-		bounds.BeforeSeq = *params.BeforeSeq
-	}
+	bounds := seqRange{BeforeSeq: optional.GetValueOrDefault(params.BeforeSeq, math.MaxInt)}
 	if params.AfterSeq != nil {
 		bounds.AfterSeq, bounds.IsAscending = *params.AfterSeq, true
 	}
@@ -60,10 +58,7 @@ func (s *Service) ListMessages(
 	if err != nil {
 		return api.MessageList{}, err
 	}
-	pageSize := defaultPageSize
-	if params.Limit != nil {
-		pageSize = *params.Limit
-	}
+	pageSize := optional.GetValueOrDefault(params.Limit, defaultPageSize)
 	messages, err := listMessagesInRange(ctx, s.Pool, conversationID, bounds, pageSize+1)
 	if err != nil {
 		return api.MessageList{}, err

@@ -5,6 +5,7 @@ import (
 	"errors"
 
 	"headland/internal/api"
+	"headland/internal/optional"
 )
 
 func (h handler) UploadPhoto(
@@ -15,10 +16,7 @@ func (h handler) UploadPhoto(
 }
 
 func (h handler) GetPhoto(ctx context.Context, request api.GetPhotoRequestObject) (api.GetPhotoResponseObject, error) {
-	size := api.PhotoSizeFull
-	if request.Params.Size != nil {
-		size = *request.Params.Size
-	}
+	size := optional.GetValueOrDefault(request.Params.Size, api.PhotoSizeFull)
 	file, err := h.Photo.OpenPhoto(ctx, getCaller(ctx), request.ID, size)
 	if err != nil {
 		return nil, err

@@ -139,6 +139,15 @@ func TestEditReportsOverwrittenChange(t *testing.T) {
 	assert.Equal(t, new(true), DecodeBody[api.Machine](response).OverwroteChange)
 }
 
+func TestEditThatChangesNothingOverwritesNothing(t *testing.T) {
+	t.Parallel()
+	farm, machine := createFarmWithMachine(t)
+
+	response := editMachine(farm.Owner, machine, JSON{"name": machine.Name, "baseUpdatedAt": machine.UpdatedAt.Add(-time.Hour)})
+
+	assert.Equal(t, new(false), DecodeBody[api.Machine](response).OverwroteChange)
+}
+
 func TestMachineInSessionCannotBeArchived(t *testing.T) {
 	t.Parallel()
 	farm, machine := createFarmWithMachine(t)

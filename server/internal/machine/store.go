@@ -47,3 +47,7 @@ func hasActiveSession(ctx context.Context, db postgres.Querier, id uuid.UUID) (b
 	return postgres.QueryValue[bool](ctx, db,
 		`SELECT EXISTS (SELECT FROM track_sessions WHERE machine_id = $1 AND ended_at IS NULL)`, id)
 }
+
+func listParticipantIDs(ctx context.Context, db postgres.Querier, farmID uuid.UUID) ([]uuid.UUID, error) {
+	return postgres.QueryValues[uuid.UUID](ctx, db, `SELECT user_id FROM farm_participants WHERE farm_id = $1`, farmID)
+}

@@ -4,14 +4,14 @@ import (
 	"context"
 	"reflect"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"headland/internal/api"
-	"headland/internal/apperror"
+	"headland/internal/edit"
 	"headland/internal/feature"
+	"headland/internal/optional"
 	"headland/internal/postgres"
 )
 
@@ -33,18 +33,16 @@ func (s *Service) UpdatePlacemark(
 				return api.Placemark{}, err
 			}
 		}
-		editedAt := s.Clock.CapTime(&update.UpdatedAt)
-		if editedAt.Before(stored.UpdatedAt) {
-			return api.Placemark{}, apperror.NewConflict("edit_conflict",
-				"placemark %s was edited after updatedAt %s", id, editedAt.Format(time.RFC3339Nano))
-		}
 		if reflect.DeepEqual(edited, stored) {
 			stored.OverwroteChange = new(false)
 			return stored, nil
 		}
-		edited.UpdatedAt = editedAt
+		edited.UpdatedAt = s.Clock.CapTime(&update.UpdatedAt)
+		if err := edit.CheckConflict(edited.UpdatedAt, stored.UpdatedAt); err != nil {
+			return api.Placemark{}, err
+		}
 		saved, err := saveEdit(ctx, tx, stored, edited)
-		saved.OverwroteChange = new(update.BaseUpdatedAt != nil && stored.UpdatedAt.After(*update.BaseUpdatedAt))
+		saved.OverwroteChange = new(edit.OverwritesChange(update.BaseUpdatedAt, stored.UpdatedAt))
 		return saved, err
 	})
 }
@@ -53,12 +51,12 @@ func (s *Service) UpdatePlacemark(
 func applyUpdate(
 	ctx context.Context, db postgres.Querier, placemark api.Placemark, update api.PlacemarkUpdate,
 ) (api.Placemark, error) {
-	assignIfPresent(&placemark.Type, update.Type)
-	assignIfPresent(&placemark.Name, update.Name)
-	assignIfPresent(&placemark.Note, update.Note)
-	assignIfPresent(&placemark.Lat, update.Lat)
-	assignIfPresent(&placemark.Lng, update.Lng)
-	assignIfPresent(&placemark.Visibility, update.Visibility)
+	placemark.Type = optional.GetValueOrDefault(update.Type, placemark.Type)
+	placemark.Name = optional.GetValueOrDefault(update.Name, placemark.Name)
+	placemark.Note = optional.GetValueOrDefault(update.Note, placemark.Note)
+	placemark.Lat = optional.GetValueOrDefault(update.Lat, placemark.Lat)
+	placemark.Lng = optional.GetValueOrDefault(update.Lng, placemark.Lng)
+	placemark.Visibility = optional.GetValueOrDefault(update.Visibility, placemark.Visibility)
 	var err error
 	if placemark.Visibility == api.PlacemarkVisibilityFarm {
 		placemark.SharedFriendIds = []uuid.UUID{}
@@ -66,12 +64,6 @@ func applyUpdate(
 		placemark.SharedFriendIds, err = filterAcceptedFriends(ctx, db, placemark.FarmID, *update.SharedFriendIds)
 	}
 	return placemark, err
-}
-
-func assignIfPresent[T any](field, value *T) {
-	if value != nil {
-		*field = *value
-	}
 }
 
 func saveEdit(ctx context.Context, tx pgx.Tx, stored, edited api.Placemark) (api.Placemark, error) {

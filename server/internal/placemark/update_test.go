@@ -35,6 +35,19 @@ func TestEditOlderThanTheStoredOneConflicts(t *testing.T) {
 	response.RequireError(t, http.StatusConflict, "edit_conflict")
 }
 
+func TestRepeatedEditSucceedsAfterLaterEditOfAnotherField(t *testing.T) {
+	t.Parallel()
+	s := StartServer(t)
+	farm := s.CreateFarm("North Field")
+	_, path := farm.AddPlacemark(farm.Owner)
+	rename := JSON{"name": "Gate", "updatedAt": s.Now()}
+	farm.Owner.Patch(path, rename).RequireSuccess()
+	s.AdvanceClock(time.Minute)
+	farm.Owner.Patch(path, JSON{"note": "Loose lid", "updatedAt": s.Now()}).RequireSuccess()
+
+	farm.Owner.Patch(path, rename).RequireSuccess()
+}
+
 func TestEditReportsWhetherItOverwroteAChange(t *testing.T) {
 	t.Parallel()
 	s := StartServer(t)

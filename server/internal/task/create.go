@@ -10,6 +10,7 @@ import (
 	"headland/internal/apperror"
 	"headland/internal/farm"
 	"headland/internal/feature"
+	"headland/internal/optional"
 	"headland/internal/postgres"
 )
 
@@ -23,7 +24,7 @@ func (s *Service) CreateTask(
 		CreatorID:   caller.UserID,
 		AssigneeID:  creation.AssigneeID,
 		Title:       creation.Title,
-		Notes:       getValueOrDefault(creation.Notes, ""),
+		Notes:       optional.GetValueOrDefault(creation.Notes, ""),
 		DueAt:       creation.DueAt,
 		PlacemarkID: creation.PlacemarkID,
 		MachineID:   creation.MachineID,

@@ -11,7 +11,9 @@ import (
 
 	"headland/internal/api"
 	"headland/internal/apperror"
+	"headland/internal/edit"
 	"headland/internal/feature"
+	"headland/internal/optional"
 	"headland/internal/postgres"
 )
 
@@ -30,7 +32,6 @@ func (s *Service) UpdateTask(
 		edited := applyUpdate(stored, update)
 		edited.UpdatedAt = s.Clock.CapTime(&update.UpdatedAt)
 		events := buildEditEvents(stored, edited, caller.UserID)
-		// This precedes the conflict check, so an edit that is repeated after a lost reply succeeds.
 		if len(events) == 0 {
 			stored.OverwroteChange = new(false)
 			return stored, nil
@@ -49,9 +50,8 @@ func (s *Service) UpdateTask(
 }
 
 func storeEdit(ctx context.Context, tx pgx.Tx, stored, edited api.Task) error {
-	if edited.UpdatedAt.Before(stored.UpdatedAt) {
-		return apperror.NewConflict("edit_conflict", "updatedAt %s is older than the stored %s",
-			edited.UpdatedAt.Format(time.RFC3339Nano), stored.UpdatedAt.Format(time.RFC3339Nano))
+	if err := edit.CheckConflict(edited.UpdatedAt, stored.UpdatedAt); err != nil {
+		return err
 	}
 	if err := validateReferences(ctx, tx, stored, edited); err != nil {
 		return err
@@ -60,9 +60,9 @@ func storeEdit(ctx context.Context, tx pgx.Tx, stored, edited api.Task) error {
 }
 
 func applyUpdate(task api.Task, update api.TaskUpdate) api.Task {
-	task.Title = getValueOrDefault(update.Title, task.Title)
-	task.Notes = getValueOrDefault(update.Notes, task.Notes)
-	task.AssigneeID = getValueOrDefault(update.AssigneeID, task.AssigneeID)
+	task.Title = optional.GetValueOrDefault(update.Title, task.Title)
+	task.Notes = optional.GetValueOrDefault(update.Notes, task.Notes)
+	task.AssigneeID = optional.GetValueOrDefault(update.AssigneeID, task.AssigneeID)
 	task.DueAt = applyNullable(update.DueAt, task.DueAt)
 	task.PlacemarkID = applyNullable(update.PlacemarkID, task.PlacemarkID)
 	task.MachineID = applyNullable(update.MachineID, task.MachineID)
@@ -117,5 +117,5 @@ func listChangedFields(stored, edited api.Task) []string {
 
 // getStoredDueTime returns task.DueAt in PostgreSQL's precision, or the zero time if it is nil.
 func getStoredDueTime(task api.Task) time.Time {
-	return getValueOrDefault(task.DueAt, time.Time{}).Truncate(time.Microsecond)
+	return optional.GetValueOrDefault(task.DueAt, time.Time{}).Truncate(time.Microsecond)
 }

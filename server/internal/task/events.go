@@ -9,6 +9,7 @@ import (
 
 	"headland/internal/api"
 	"headland/internal/feature"
+	"headland/internal/optional"
 	"headland/internal/pagination"
 	"headland/internal/postgres"
 )
@@ -26,7 +27,7 @@ func (s *Service) ListEvents(
 	if _, err := getVisibleTask(ctx, s.Pool, caller, taskID); err != nil {
 		return api.TaskEventList{}, err
 	}
-	events, err := listEvents(ctx, s.Pool, taskID, getValueOrDefault(afterSeq, 0), eventPageSize+1)
+	events, err := listEvents(ctx, s.Pool, taskID, optional.GetValueOrDefault(afterSeq, 0), eventPageSize+1)
 	if err != nil {
 		return api.TaskEventList{}, err
 	}

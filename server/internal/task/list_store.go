@@ -8,6 +8,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"headland/internal/api"
+	"headland/internal/optional"
 	"headland/internal/postgres"
 )
 
@@ -21,7 +22,7 @@ type sortKey struct {
 var maxSortKey = sortKey{Time: time.Date(9999, time.January, 1, 0, 0, 0, 0, time.UTC)}
 
 func getSortKey(task api.Task) sortKey {
-	return sortKey{Time: getValueOrDefault(task.FinishedAt, task.CreatedAt), ID: task.ID}
+	return sortKey{Time: optional.GetValueOrDefault(task.FinishedAt, task.CreatedAt), ID: task.ID}
 }
 
 const farmPageClauses = `
@@ -51,7 +52,7 @@ const listTasksQuery = `
 func listTasks(
 	ctx context.Context, db postgres.Querier, userID uuid.UUID, filter api.TaskFilter, after *sortKey, rowCount int,
 ) ([]api.Task, error) {
-	afterKey := getValueOrDefault(after, maxSortKey)
+	afterKey := optional.GetValueOrDefault(after, maxSortKey)
 	return postgres.QueryRecords[api.Task](ctx, db, listTasksQuery, pgx.NamedArgs{
 		"user_id":           userID,
 		"is_finished":       filter == api.TaskFilterDone,

@@ -7,6 +7,7 @@ import (
 
 	"headland/internal/api"
 	"headland/internal/apperror"
+	"headland/internal/optional"
 	"headland/internal/postgres"
 )
 
@@ -46,11 +47,11 @@ var references = []reference{
 }
 
 func getMachineID(task api.Task) uuid.UUID {
-	return getValueOrDefault(task.MachineID, uuid.Nil)
+	return optional.GetValueOrDefault(task.MachineID, uuid.Nil)
 }
 
 func getPlacemarkID(task api.Task) uuid.UUID {
-	return getValueOrDefault(task.PlacemarkID, uuid.Nil)
+	return optional.GetValueOrDefault(task.PlacemarkID, uuid.Nil)
 }
 
 // validateReferences checks only the ids that differ from previous, so the task of a former member stays editable.

@@ -10,6 +10,7 @@ import (
 	"headland/internal/api"
 	"headland/internal/event"
 	"headland/internal/feature"
+	"headland/internal/optional"
 	"headland/internal/pagination"
 	"headland/internal/push"
 )
@@ -40,8 +41,8 @@ func (s *Service) ListTasks(
 	if err != nil {
 		return api.TaskList{}, err
 	}
-	filter := getValueOrDefault(params.Filter, api.TaskFilterAll)
-	pageSize := getValueOrDefault(params.Limit, defaultTaskPageSize)
+	filter := optional.GetValueOrDefault(params.Filter, api.TaskFilterAll)
+	pageSize := optional.GetValueOrDefault(params.Limit, defaultTaskPageSize)
 	tasks, err := listTasks(ctx, s.Pool, caller.UserID, filter, after, pageSize+1)
 	if err != nil {
 		return api.TaskList{}, err
@@ -57,11 +58,4 @@ func TransferCreatedTasks(ctx context.Context, tx pgx.Tx, userID uuid.UUID) erro
 		return err
 	}
 	return event.PublishCollectionChange(ctx, tx, event.Audience{UserIDs: ownerIDs}, api.CollectionTasks)
-}
-
-func getValueOrDefault[T any](pointer *T, defaultValue T) T {
-	if pointer == nil {
-		return defaultValue
-	}
-	return *pointer
 }
