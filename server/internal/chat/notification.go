@@ -17,7 +17,7 @@ func buildNotification(conversation api.Conversation, message api.Message, frien
 	var senderName string
 	for _, participant := range conversation.Participants {
 		if participant.UserID == message.SenderID {
-			senderName = participant.DisplayName
+			senderName = push.FormatActorName(participant.DisplayName)
 		}
 	}
 	title, body := senderName, describeContent(message)

@@ -50,3 +50,14 @@ func TestFriendsNotificationNamesTheFarm(t *testing.T) {
 
 	assert.Equal(t, "Anna Berg · North Field", f.getOnlyNotification(rob).Title)
 }
+
+func TestNotificationOfSenderWithoutNameHasTitle(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	sender := f.SignIn("new@example.test")
+	sender.Post("/farms/join", JSON{"inviteCode": f.farm.InviteCode}).RequireSuccess()
+
+	sendText(sender, openDirectChat(sender, f.tom), "Hello")
+
+	assert.Equal(t, "Someone", f.getOnlyNotification(f.tom).Title)
+}

@@ -27,12 +27,13 @@ func (s *Service) notifyOfAcceptance(ctx context.Context, tx pgx.Tx, friendship 
 	if err != nil {
 		return err
 	}
+	providerName := push.FormatActorName(friendship.Provider.DisplayName)
 	return s.push.EnqueueNotification(ctx, tx, push.Notification{
 		RecipientIDs: adminIDs,
 		ActorID:      friendship.ProviderUserID,
 		FarmID:       friendship.FarmID,
 		Title:        "Friend request accepted",
-		Body:         fmt.Sprintf("%s is now a friend of %s.", friendship.Provider.DisplayName, friendship.FarmName),
+		Body:         fmt.Sprintf("%s is now a friend of %s.", providerName, friendship.FarmName),
 		Data:         map[string]string{"friendshipId": friendship.ID.String()},
 	})
 }

@@ -11,7 +11,6 @@ import (
 	"headland/internal/event"
 	"headland/internal/feature"
 	"headland/internal/pagination"
-	"headland/internal/postgres"
 )
 
 const pageSize = 100
@@ -22,14 +21,21 @@ type inboxSender struct {
 	pool *pgxpool.Pool
 }
 
-// Send takes the text from the queued row, so that it cannot restore a notification that was deleted in the meantime.
-func (s inboxSender) Send(ctx context.Context, userID uuid.UUID, _, _ string, data map[string]string) error {
+// Send delivers all of the user's queued rows and ignores the text arguments. So jobs that run concurrently cannot
+// reorder notifications, and a notification that was deleted in the meantime is not restored.
+func (s inboxSender) Send(ctx context.Context, userID uuid.UUID, _, _ string, _ map[string]string) error {
 	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
-		notification, err := appendToInbox(ctx, tx, userID, data[NotificationIDKey])
+		notifications, err := appendQueuedNotifications(ctx, tx, userID)
 		if err != nil {
-			return postgres.ReplaceNoRows(err, nil)
+			return err
 		}
-		return event.Publish(ctx, tx, event.Audience{UserIDs: []uuid.UUID{userID}}, "notification:new", notification)
+		audience := event.Audience{UserIDs: []uuid.UUID{userID}}
+		for _, notification := range notifications {
+			if err := event.Publish(ctx, tx, audience, "notification:new", notification); err != nil {
+				return err
+			}
+		}
+		return nil
 	})
 }
 

@@ -45,6 +45,23 @@ func TestListingIsNewestFirstAndRemovesNothing(t *testing.T) {
 	assert.Equal(t, []string{"second", "first"}, listTitles(f.tom, ""))
 }
 
+func TestInboxKeepsOrderWhenJobOfEarlierNotificationIsDelayed(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, nil)
+	f.runTransaction(func(tx pgx.Tx) error {
+		require.NoError(t, f.service.EnqueueNotification(t.Context(), tx, f.newNotification("started")))
+		_, err := tx.Exec(t.Context(),
+			`UPDATE river_job SET scheduled_at = now() + interval '1 hour' WHERE kind = 'send_notifications'`)
+		return err
+	})
+	f.server.AdvanceClock(time.Millisecond)
+
+	f.enqueueNotification(f.newNotification("done"))
+
+	require.Eventually(t, func() bool { return f.server.CountRows("notifications WHERE is_sent") > 0 }, Timeout, PollInterval)
+	assert.Equal(t, []string{"done", "started"}, listTitles(f.tom, ""))
+}
+
 func TestAfterSeqOmitsReceivedNotifications(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, nil)

@@ -38,7 +38,6 @@ func (s *Service) sendNotifications(ctx context.Context, job *river.Job[sendArgs
 }
 
 func (s *Service) sendNotification(ctx context.Context, notification unsentNotification) error {
-	notification.Data[NotificationIDKey] = notification.ID.String()
 	err := s.sender.Send(ctx, notification.UserID, notification.Title, notification.Body, notification.Data)
 	if err != nil {
 		return err

@@ -6,9 +6,6 @@ import (
 	"github.com/google/uuid"
 )
 
-// NotificationIDKey is the key in data that identifies a notification across repeated calls of Sender.Send.
-const NotificationIDKey = "notificationId"
-
 // Sender is the port through which notifications leave the server. A call that returns an error is retried.
 type Sender interface {
 	Send(ctx context.Context, userID uuid.UUID, title, body string, data map[string]string) error

@@ -2,6 +2,7 @@
 package push
 
 import (
+	"cmp"
 	"context"
 	"time"
 
@@ -32,6 +33,11 @@ type Notification struct {
 	Body   string
 	// Data tells the app what a tap opens: taskId, conversationId or friendshipId.
 	Data map[string]string
+}
+
+// FormatActorName returns displayName, or a substitute for a user who has not given a name.
+func FormatActorName(displayName string) string {
+	return cmp.Or(displayName, "Someone")
 }
 
 // Service queues, sends and lists notifications.

@@ -90,7 +90,6 @@ func TestSenderReceivesUserTitleBodyAndData(t *testing.T) {
 
 	calls := sender.GetCalls()
 	require.Len(t, calls, 1)
-	delete(calls[0].Data, push.NotificationIDKey)
 	assert.Equal(t, dev.PushCall{UserID: f.tom.ID, Title: "New task", Body: notification.Body, Data: notification.Data}, calls[0])
 }
 

@@ -66,17 +66,25 @@ func markNotificationSent(ctx context.Context, db postgres.Querier, id uuid.UUID
 	return err
 }
 
-// appendToInbox returns pgx.ErrNoRows for a notification that is deleted or already in the inbox.
-func appendToInbox(ctx context.Context, tx pgx.Tx, userID uuid.UUID, notificationID string) (api.Notification, error) {
+// appendQueuedNotifications moves the user's queued notifications into the inbox and returns them, oldest first. It
+// skips the rows that another transaction is deleting, and so cannot deadlock with it.
+func appendQueuedNotifications(ctx context.Context, tx pgx.Tx, userID uuid.UUID) ([]api.Notification, error) {
 	// Without the lock, a lower seq could commit after a client has read a higher one, and afterSeq would skip it.
-	_, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtext('inbox'), uuid_hash($1))`, userID)
-	if err != nil {
-		return api.Notification{}, err
+	if _, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtext('inbox'), uuid_hash($1))`, userID); err != nil {
+		return nil, err
 	}
-	return postgres.QueryRecord[api.Notification](ctx, tx, `
-		UPDATE notifications SET seq = nextval('notification_seq') WHERE id = $1 AND seq IS NULL
-		RETURNING `+inboxColumns,
-		notificationID)
+	return postgres.QueryRecords[api.Notification](ctx, tx, `
+		WITH queued AS (
+			SELECT id, nextval('notification_seq') AS seq FROM notifications
+			WHERE user_id = $1 AND seq IS NULL
+			ORDER BY created_at
+			FOR UPDATE SKIP LOCKED
+		), appended AS (
+			UPDATE notifications SET seq = queued.seq FROM queued WHERE notifications.id = queued.id
+			RETURNING notifications.*
+		)
+		SELECT `+inboxColumns+` FROM appended ORDER BY seq`,
+		userID)
 }
 
 func listInbox(

@@ -1,7 +1,6 @@
 package task
 
 import (
-	"cmp"
 	"context"
 	"slices"
 
@@ -26,12 +25,17 @@ func (s *Service) enqueueNotifications(ctx context.Context, tx pgx.Tx, change ta
 		return err
 	}
 	for _, recipientID := range listRecipientIDs(change) {
+		title := change.task.Title
+		// A replaced assignee who has lost access must not learn a title that the same edit has set.
+		if !slices.Contains(change.viewerIDs, recipientID) {
+			title = change.previous.Title
+		}
 		err := s.push.EnqueueNotification(ctx, tx, push.Notification{
 			RecipientIDs: []uuid.UUID{recipientID},
 			ActorID:      actor.ID,
 			FarmID:       change.task.FarmID,
-			Title:        change.task.Title,
-			Body:         describeChange(change, cmp.Or(actor.DisplayName, "Someone"), recipientID),
+			Title:        title,
+			Body:         describeChange(change, push.FormatActorName(actor.DisplayName), recipientID),
 			Data:         map[string]string{"taskId": change.task.ID.String()},
 		})
 		if err != nil {

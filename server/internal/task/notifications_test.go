@@ -59,6 +59,17 @@ func TestReassignmentNotifiesBothAssignees(t *testing.T) {
 	assert.Contains(t, listNotificationBodies(f.tom), "Anna Berg assigned this task to someone else")
 }
 
+func TestReplacedAssigneeIsNotifiedWithPreviousTitle(t *testing.T) {
+	t.Parallel()
+	f := startTeam(t)
+	task := f.createTask(f.anna, nil)
+	f.server.AdvanceClock(time.Minute)
+
+	patchTask(f.anna, task, JSON{"assigneeId": f.maria.ID, "title": "Redo the oil change"}).RequireSuccess()
+
+	assert.Equal(t, task.Title, f.tom.ListNotifications()[0].Title)
+}
+
 func TestRemovedMemberIsNotNotified(t *testing.T) {
 	t.Parallel()
 	f := startTeam(t)
