@@ -42,15 +42,22 @@ func (s *Service) RequestCode(ctx context.Context, emailInput string) error {
 	if err != nil {
 		return err
 	}
-	text := fmt.Sprintf(codeMailText, code, codeLifetime.Minutes())
-	message := mail.Message{Recipient: email, Subject: "Your Headland sign-in code", Text: text}
-	if err := s.mailSender.Send(ctx, message); err != nil {
-		slog.ErrorContext(ctx, "sign-in code was not sent", "error", err)
+	if err := s.mailCode(ctx, email, code); err != nil {
 		// An undelivered code neither cancels the previous one nor counts toward the request limit.
-		return errors.Join(
-			apperror.NewUnavailable("the SMTP server did not accept the sign-in mail"),
-			deleteUnattemptedCode(context.WithoutCancel(ctx), s.Pool, codeID),
-		)
+		return errors.Join(err, deleteUnattemptedCode(context.WithoutCancel(ctx), s.Pool, codeID))
+	}
+	return nil
+}
+
+func (s *Service) mailCode(ctx context.Context, email, code string) error {
+	text := fmt.Sprintf(codeMailText, code, codeLifetime.Minutes())
+	err := s.mailSender.Send(ctx, mail.Message{Recipient: email, Subject: "Your Headland sign-in code", Text: text})
+	if errors.Is(err, mail.ErrInvalidRecipient) {
+		return apperror.NewValidationFailed("email: the SMTP server reports that the address does not exist")
+	}
+	if err != nil {
+		slog.ErrorContext(ctx, "sign-in code was not sent", "error", err)
+		return apperror.NewUnavailable("the SMTP server did not accept the sign-in mail")
 	}
 	return nil
 }
@@ -100,7 +107,7 @@ func hashCode(email, code string) []byte {
 }
 
 func normalizeEmail(input string) (string, error) {
-	email := strings.ToLower(input)
+	email := strings.ToLower(strings.TrimFunc(input, shortcode.IsInvisible))
 	// The comparison refuses display names and comments, which ParseAddress accepts.
 	if address, err := netmail.ParseAddress(email); err != nil || address.Address != email {
 		return "", apperror.NewValidationFailed("email: must have the form name@example.com")

@@ -37,6 +37,13 @@ func TestEmailIgnoresLetterCaseAndSurroundingSpaces(t *testing.T) {
 	assert.Equal(t, s.SignIn(email).ID, s.SignIn("  Anna@Example.TEST ").ID)
 }
 
+func TestPastedEmailIgnoresDirectionMarks(t *testing.T) {
+	t.Parallel()
+	s := StartServer(t)
+
+	s.VerifyCode("\u202a"+email+"\u202c", s.RequestCode(email)).RequireSuccess()
+}
+
 func TestMalformedEmailIsRefused(t *testing.T) {
 	t.Parallel()
 	client := StartServer(t).NewAnonymousClient()
@@ -52,6 +59,13 @@ func TestCodeIgnoresSpaces(t *testing.T) {
 	code := s.RequestCode(email)
 
 	s.VerifyCode(email, code[:3]+" "+code[3:]).RequireSuccess()
+}
+
+func TestPastedCodeIgnoresZeroWidthSpace(t *testing.T) {
+	t.Parallel()
+	s := StartServer(t)
+
+	s.VerifyCode(email, s.RequestCode(email)+"\u200b").RequireSuccess()
 }
 
 func TestWrongCodeReportsRemainingAttempts(t *testing.T) {
@@ -148,18 +162,31 @@ func TestExpiryJobDeletesOnlyOldCodes(t *testing.T) {
 	s.VerifyCode(email, code).RequireSuccess()
 }
 
-type failingMailSender struct{}
+type failingMailSender struct{ err error }
 
-func (failingMailSender) Send(context.Context, mail.Message) error {
-	return errors.New("connection refused")
+func (s failingMailSender) Send(context.Context, mail.Message) error {
+	return s.err
+}
+
+func startServerWithMailError(t *testing.T, err error) *Server {
+	return StartServer(t, func(options *server.Options) { options.MailSender = failingMailSender{err: err} })
 }
 
 func TestUndeliveredCodeIsReportedAndNotStored(t *testing.T) {
 	t.Parallel()
-	s := StartServer(t, func(options *server.Options) { options.MailSender = failingMailSender{} })
+	s := startServerWithMailError(t, errors.New("connection refused"))
 
 	response := s.NewAnonymousClient().Post("/auth/code/request", JSON{"email": email})
 
 	response.RequireError(t, http.StatusServiceUnavailable, "unavailable")
 	assert.Zero(t, s.CountRows("sign_in_codes"))
+}
+
+func TestAddressThatSMTPServerRefusesIsInvalidInput(t *testing.T) {
+	t.Parallel()
+	s := startServerWithMailError(t, mail.ErrInvalidRecipient)
+
+	response := s.NewAnonymousClient().Post("/auth/code/request", JSON{"email": email})
+
+	response.RequireError(t, http.StatusBadRequest, "validation_failed")
 }

@@ -3,7 +3,9 @@ package mail
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
@@ -13,6 +15,13 @@ import (
 
 // smtpTimeout applies to each step of a delivery. It is well below the app's request timeout.
 const smtpTimeout = 5 * time.Second
+
+// ErrInvalidRecipient is returned if the SMTP server reports that the recipient's address is malformed or unknown.
+var ErrInvalidRecipient = errors.New("recipient address is invalid")
+
+// invalidRecipientStatuses are the enhanced status codes of RFC 3463 and RFC 7505 for a bad mailbox, domain or syntax.
+// The basic code 550 is not sufficient, because a relay also uses it to refuse this server.
+var invalidRecipientStatuses = []string{"5.1.1", "5.1.2", "5.1.3", "5.1.10"}
 
 // Message is a plain-text e-mail.
 type Message struct {
@@ -66,5 +75,10 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	}
 	smtpMessage.Subject(message.Subject)
 	smtpMessage.SetBodyString(gomail.TypeTextPlain, message.Text)
-	return s.client.DialAndSendWithContext(ctx, smtpMessage)
+	err := s.client.DialAndSendWithContext(ctx, smtpMessage)
+	sendError, isSendError := errors.AsType[*gomail.SendError](err)
+	if isSendError && slices.Contains(invalidRecipientStatuses, sendError.EnhancedStatusCode()) {
+		return ErrInvalidRecipient
+	}
+	return err
 }

@@ -15,13 +15,21 @@ import (
 
 var message = mail.Message{Recipient: "anna@example.test", Subject: "Code", Text: "Your code is 123456"}
 
+var errorsByRecipient = map[string]error{
+	"unknown@example.test":  &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 1, 1}, Message: "No such user"},
+	"no-relay@example.test": &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 7, 1}, Message: "Relaying denied"},
+}
+
 // recordingSession is an smtp.Session that passes on the content of each message.
 type recordingSession chan string
 
 func (recordingSession) Mail(string, *smtp.MailOptions) error { return nil }
-func (recordingSession) Rcpt(string, *smtp.RcptOptions) error { return nil }
 func (recordingSession) Reset()                               {}
 func (recordingSession) Logout() error                        { return nil }
+
+func (recordingSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	return errorsByRecipient[recipient]
+}
 
 func (s recordingSession) Data(reader io.Reader) error {
 	content, err := io.ReadAll(reader)
@@ -63,4 +71,22 @@ func TestTLSModesNeverFallBackToPlainText(t *testing.T) {
 
 		assert.Empty(t, receivedMessages, tlsMode)
 	}
+}
+
+func TestUnknownMailboxIsInvalidRecipient(t *testing.T) {
+	t.Parallel()
+	sender, _ := newSender(t, config.SMTPNoTLS)
+
+	err := sender.Send(t.Context(), mail.Message{Recipient: "unknown@example.test"})
+
+	assert.ErrorIs(t, err, mail.ErrInvalidRecipient)
+}
+
+func TestRelayRefusalKeepsItsCause(t *testing.T) {
+	t.Parallel()
+	sender, _ := newSender(t, config.SMTPNoTLS)
+
+	err := sender.Send(t.Context(), mail.Message{Recipient: "no-relay@example.test"})
+
+	assert.ErrorContains(t, err, "Relaying denied")
 }

@@ -26,14 +26,20 @@ func GenerateNumeric() string {
 	return generateCode(numericAlphabet, numericLength)
 }
 
-// NormalizeInput converts a typed code to upper case and removes spaces and hyphens.
+// NormalizeInput converts a typed code to upper case and removes invisible characters and hyphens.
 func NormalizeInput(input string) string {
 	return strings.Map(func(character rune) rune {
-		if unicode.IsSpace(character) || unicode.Is(unicode.Dash, character) {
+		if IsInvisible(character) || unicode.Is(unicode.Dash, character) {
 			return -1
 		}
 		return unicode.ToUpper(character)
 	}, input)
+}
+
+// IsInvisible reports whether character is white space or a format character, such as the zero-width spaces and
+// direction marks that text copied from a mail or a contact can contain.
+func IsInvisible(character rune) bool {
+	return unicode.In(character, unicode.White_Space, unicode.Cf)
 }
 
 func generateCode(alphabet string, length int) string {
