@@ -10,6 +10,7 @@ import (
 	"net/netip"
 	"net/url"
 	"reflect"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -22,6 +23,12 @@ const (
 	SMTPStartTLS    = "starttls"
 	SMTPImplicitTLS = "tls"
 	SMTPNoTLS       = "none"
+)
+
+var (
+	// hostPattern matches a domain name, an IPv4 address or an IPv6 address in brackets.
+	hostPattern       = regexp.MustCompile(`^([\w.-]+|\[[[:xdigit:]:.]+\])$`)
+	appleAppIDPattern = regexp.MustCompile(`^[A-Z0-9]{10}\.[\w.-]+$`)
 )
 
 // Config holds every setting of the server. docs/deployment.md describes the variables.
@@ -77,11 +84,16 @@ func (c Config) validateValues() error {
 			"PUBLIC_URL must be an absolute http or https URL",
 		},
 		{c.AuthRateLimitPerMinute >= 1, "AUTH_RATE_LIMIT_PER_MINUTE must be at least 1"},
+		{hostPattern.MatchString(c.SMTPHost), "SMTP_HOST must be a host name or IP address, without a scheme or port"},
 		{c.SMTPPort >= 1 && c.SMTPPort <= math.MaxUint16, "SMTP_PORT must be between 1 and 65535"},
 		{senderErr == nil, "SMTP_FROM must be an e-mail address"},
 		{
 			slices.Contains([]string{SMTPStartTLS, SMTPImplicitTLS, SMTPNoTLS}, c.SMTPTLS),
 			"SMTP_TLS must be starttls, tls or none",
+		},
+		{
+			!slices.ContainsFunc(c.AppleAppIDs, func(id string) bool { return !appleAppIDPattern.MatchString(id) }),
+			"APPLE_APP_IDS must be a comma-separated list of TEAM_ID.BUNDLE_ID, without spaces",
 		},
 	}
 	var violations []error

@@ -51,6 +51,8 @@ func TestErrorNamesMalformedVariable(t *testing.T) {
 		"PUBLIC_URL":                 "headland.test",
 		"TRUSTED_PROXIES":            "proxy",
 		"AUTH_RATE_LIMIT_PER_MINUTE": "0",
+		"APPLE_APP_IDS":              "app.headland.mobile",
+		"SMTP_HOST":                  "mail.headland.test:587",
 		"SMTP_PORT":                  "submission",
 		"SMTP_FROM":                  "Headland",
 		"SMTP_TLS":                   "yes",
