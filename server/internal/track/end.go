@@ -44,6 +44,7 @@ func (s *Service) StopSession(
 }
 
 // EndDriverSession ends the user's active session, if there is one, because the user signs out or loses the farm.
+// It keeps every stored point, also if the phone's clock is ahead of now.
 func EndDriverSession(ctx context.Context, tx pgx.Tx, userID uuid.UUID, now time.Time) error {
 	session, err := lockActiveSessionOfDriver(ctx, tx, userID)
 	if errors.Is(err, pgx.ErrNoRows) {
@@ -52,7 +53,11 @@ func EndDriverSession(ctx context.Context, tx pgx.Tx, userID uuid.UUID, now time
 	if err != nil {
 		return err
 	}
-	_, err = endSession(ctx, tx, session, now, api.TrackEndReasonAccessEnded)
+	endedAt, err := getMaxPointTime(ctx, tx, session.ID, now)
+	if err != nil {
+		return err
+	}
+	_, err = endSession(ctx, tx, session, endedAt, api.TrackEndReasonAccessEnded)
 	return err
 }
 

@@ -63,6 +63,16 @@ func TestRemovalOfDriverEndsSession(t *testing.T) {
 	requireEnded(t, d.getSession(), d.server.Now(), api.TrackEndReasonAccessEnded)
 }
 
+func TestSignOutKeepsPointsOfPhoneWhoseClockIsAhead(t *testing.T) {
+	t.Parallel()
+	d := startDrive(t)
+	d.uploadPoints(d.newStraightPoints(11))
+
+	d.driver.Post("/auth/sign-out", nil).RequireSuccess()
+
+	assert.InDelta(t, 100, d.getSession().DistanceM, 0.01)
+}
+
 func TestPointsAfterEndAreDiscardedOnArrival(t *testing.T) {
 	t.Parallel()
 	d := startDrive(t)

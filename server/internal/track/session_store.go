@@ -62,6 +62,12 @@ func listSessions(
 		farmID, from, to, after.StartedAt, after.ID, pageSize+1)
 }
 
+// getMaxPointTime returns the time of the session's latest point, or minTime if that is later or there is no point.
+func getMaxPointTime(ctx context.Context, db postgres.Querier, id uuid.UUID, minTime time.Time) (time.Time, error) {
+	return postgres.QueryValue[time.Time](ctx, db,
+		`SELECT greatest(last_point_at, $2) FROM track_sessions WHERE id = $1`, id, minTime)
+}
+
 // insertSession returns pgx.ErrNoRows if the id exists or the machine or the driver has an active session.
 func insertSession(
 	ctx context.Context, db postgres.Querier, driver feature.Caller, creation api.TrackSessionCreation, now time.Time,
