@@ -15,7 +15,7 @@ func TestProfileUpdateChangesOnlyGivenFields(t *testing.T) {
 
 	updated := DecodeBody[api.User](anna.Patch("/me", JSON{"colour": "#0b7a85"}))
 
-	assert.Equal(t, "#0B7A85", updated.Colour)
+	assert.Equal(t, "#0b7a85", updated.Colour)
 	assert.Equal(t, "Anna Berg", updated.DisplayName)
 }
 

@@ -73,3 +73,13 @@ func TestParallelJoinsGetLeastUsedColours(t *testing.T) {
 	}
 	assert.ElementsMatch(t, user.Colours, colours)
 }
+
+func TestColourInLowerCaseCountsAsUsed(t *testing.T) {
+	t.Parallel()
+	farm := StartServer(t).CreateFarm("North Field")
+	farm.Owner.Patch("/me", JSON{"colour": strings.ToLower(user.Colours[0])}).RequireSuccess()
+
+	tom := farm.AddMember("Tom Keller")
+
+	assert.Equal(t, user.Colours[1], DecodeBody[api.Me](tom.Get("/me")).User.Colour)
+}

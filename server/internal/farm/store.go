@@ -93,8 +93,8 @@ func assignLeastUsedColour(ctx context.Context, db postgres.Querier, farmID, use
 			SELECT colour FROM memberships JOIN users ON users.id = user_id WHERE farm_id = $1 AND user_id <> $2
 		)
 		UPDATE users SET colour = (
-			SELECT palette.colour FROM unnest($3::text[]) WITH ORDINALITY AS palette (colour, position)
-			ORDER BY (SELECT count(*) FROM teammates WHERE teammates.colour = palette.colour), position
+			SELECT palette.colour FROM unnest($3::text[]) WITH ORDINALITY AS palette (colour, index)
+			ORDER BY (SELECT count(*) FROM teammates WHERE upper(teammates.colour) = palette.colour), index
 			LIMIT 1
 		)
 		WHERE id = $2`,

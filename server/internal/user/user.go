@@ -49,7 +49,7 @@ func GetOrCreateByEmail(ctx context.Context, db postgres.Querier, email string, 
 // UpdateProfile sets the fields of update that are present.
 func UpdateProfile(ctx context.Context, db postgres.Querier, id uuid.UUID, update api.ProfileUpdate) (api.User, error) {
 	return queryUser(ctx, db, `
-		UPDATE users SET display_name = coalesce($2, display_name), colour = coalesce(upper($3), colour)
+		UPDATE users SET display_name = coalesce($2, display_name), colour = coalesce($3, colour)
 		WHERE id = $1 AND email IS NOT NULL
 		RETURNING `+columns,
 		id, update.DisplayName, update.Colour)
