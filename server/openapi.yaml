@@ -7,7 +7,8 @@ info:
 
     - The server trims every string, refuses NUL, ignores unknown properties and counts lengths in Unicode code points.
     - The client generates the `id` of what it creates. Repeating a create returns the stored record.
-    - A list is `{"items": [...]}`. A list that grows with use takes `cursor` and returns `nextCursor`.
+    - A list is `{"items": [...]}`. A list that grows with use takes `cursor` and returns `nextCursor`, which is
+      null on the last page.
     - Every JSON response to a GET has an `ETag`; a matching `If-None-Match` gets 304.
     - Operations marked `x-limit-by-address` are limited per client IP address. Authenticated operations and socket
       events are limited to 20 a second per user, with a burst of 300.
@@ -29,6 +30,7 @@ paths:
     post:
       operationId: requestSignInCode
       summary: Mails a six-digit code and cancels the previous one. Limited to 10 an hour per e-mail address.
+      description: 400 also if the SMTP server reports that the address does not exist; 503 for any other SMTP failure.
       security: []
       x-limit-by-address: true
       requestBody:
@@ -430,7 +432,7 @@ paths:
   /placemarks/{id}/shares/{userId}:
     put:
       operationId: sharePlacemark
-      summary: Adds one accepted friend to those who see a placemark, and leaves `updatedAt` alone. Its creator or an admin can.
+      summary: Adds one accepted friend to those who see a placemark, without changing `updatedAt`. Its creator or an admin can.
       parameters: [{ $ref: '#/components/parameters/Id' }, { $ref: '#/components/parameters/UserId' }]
       responses:
         '200':
@@ -943,7 +945,7 @@ components:
         updatedAt: { type: string, format: date-time }
         overwroteChange:
           type: boolean
-          description: In the reply to an edit with `baseUpdatedAt`, whether it replaced a later version.
+          description: Present in the reply to an edit. True if the edit replaced a version newer than its `baseUpdatedAt`.
           x-oapi-codegen-extra-tags: { db: '-' }
     MachineList:
       type: object
@@ -990,10 +992,10 @@ components:
         revision: { type: integer, description: Starts at 0 and increases with each change. }
     TrackSessionList:
       type: object
-      required: [items]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/TrackSession' } }
-        nextCursor: { type: string }
+        nextCursor: { type: string, nullable: true }
     TrackSessionCreation:
       type: object
       required: [id, machineId, startedAt]
@@ -1011,7 +1013,7 @@ components:
       type: object
       required: [seq, lat, lng, recordedAt]
       properties:
-        seq: { type: integer, minimum: 0, maximum: 9999999 }
+        seq: { type: integer, minimum: 0, maximum: 999999, description: The maximum bounds the work that a late batch causes. }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }
         recordedAt: { type: string, format: date-time }
@@ -1073,17 +1075,17 @@ components:
         photos: { type: array, items: { $ref: '#/components/schemas/Photo' }, x-oapi-codegen-extra-tags: { db: '-' } }
         revision: { type: integer, description: 'Increases with every write, so that a client can order replies and events.' }
         createdAt: { type: string, format: date-time }
-        updatedAt: { type: string, format: date-time, description: The time of the latest edit. Photos leave it alone. }
+        updatedAt: { type: string, format: date-time, description: The time of the latest edit. Photos do not change it. }
         overwroteChange:
           type: boolean
           description: Present in the reply to an edit. True if the edit replaced a version newer than its `baseUpdatedAt`.
           x-oapi-codegen-extra-tags: { db: '-' }
     PlacemarkList:
       type: object
-      required: [items]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Placemark' } }
-        nextCursor: { type: string }
+        nextCursor: { type: string, nullable: true }
     PlacemarkCreation:
       type: object
       required: [id, type, name, lat, lng, visibility]
@@ -1343,10 +1345,10 @@ components:
         createdAt: { type: string, format: date-time }
     MessageList:
       type: object
-      required: [items]
+      required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Message' } }
-        nextCursor: { type: string }
+        nextCursor: { type: string, nullable: true }
     ReadMarker:
       type: object
       description: Marks the messages up to `seq` as read. A marker never moves back or beyond the last message.

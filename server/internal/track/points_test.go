@@ -121,7 +121,7 @@ func TestInvalidBatchIsRefused(t *testing.T) {
 	for name, points := range map[string][]api.TrackPoint{
 		"too many points":       d.newStraightPoints(maxBatchSize + 1),
 		"negative seq":          {{Seq: -1, RecordedAt: d.StartedAt}},
-		"seq above 32 bits":     {{Seq: 1 << 40, RecordedAt: d.StartedAt}},
+		"seq above the maximum": {{Seq: 1_000_000, RecordedAt: d.StartedAt}},
 		"latitude out of range": {{Lat: 91, RecordedAt: d.StartedAt}},
 	} {
 		t.Run(name, func(t *testing.T) {
@@ -136,7 +136,7 @@ func TestExtremeValidPointsAreAccepted(t *testing.T) {
 
 	session := d.uploadPoints([]api.TrackPoint{
 		{Seq: 0, Lat: 90, Lng: 180, RecordedAt: d.StartedAt.AddDate(-100, 0, 0)},
-		{Seq: 9_999_999, Lat: -90, Lng: -180, RecordedAt: d.StartedAt.AddDate(7000, 0, 0)},
+		{Seq: 999_999, Lat: -90, Lng: -180, RecordedAt: d.StartedAt.AddDate(7000, 0, 0)},
 	})
 
 	assert.InDelta(t, 180*metresPerDegreeNorth, session.DistanceM, 1)
