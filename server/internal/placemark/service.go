@@ -42,6 +42,9 @@ func (s *Service) CreatePlacemark(
 		if !isInserted {
 			return getOwnPlacemark(ctx, tx, creation.ID, farmID, caller.UserID)
 		}
+		if err := requireUndeletedID(ctx, tx, creation.ID); err != nil {
+			return api.Placemark{}, err
+		}
 		if creation.Visibility == api.PlacemarkVisibilityFarmAndFriends && creation.SharedFriendIds != nil {
 			if err := replaceShares(ctx, tx, creation.ID, farmID, *creation.SharedFriendIds); err != nil {
 				return api.Placemark{}, err

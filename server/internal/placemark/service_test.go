@@ -73,6 +73,24 @@ func TestRepeatedCreateDoesNotRestoreDeletedPlacemark(t *testing.T) {
 	assert.Empty(t, DecodeItems[api.Placemark](farm.Owner.Get("/placemarks")))
 }
 
+func TestRepeatedCreateDuringDeletionDoesNotRestorePlacemark(t *testing.T) {
+	t.Parallel()
+	s := StartServer(t)
+	farm := s.CreateFarm("North Field")
+
+	for range 20 {
+		placemark, path := farm.AddPlacemark(farm.Owner)
+		RunConcurrently(8, func(index int) Response {
+			if index == 0 {
+				return farm.Owner.Delete(path)
+			}
+			return farm.Owner.Post(farm.Path+"/placemarks", NewPlacemarkBody(JSON{"id": placemark.ID}))
+		})
+	}
+
+	assert.Zero(t, s.CountRows("placemarks"))
+}
+
 func TestInvalidFieldIsRefusedWithItsNameAndLimit(t *testing.T) {
 	t.Parallel()
 	s := StartServer(t)

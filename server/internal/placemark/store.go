@@ -57,19 +57,28 @@ func lockPlacemark(ctx context.Context, db postgres.Querier, id uuid.UUID) error
 	return err
 }
 
-// insertPlacemark returns false if a placemark with that id exists or was deleted.
+// insertPlacemark returns false if a placemark with that id exists.
 func insertPlacemark(
 	ctx context.Context, db postgres.Querier, farmID, creatorID uuid.UUID, creation api.PlacemarkCreation, createdAt time.Time,
 ) (bool, error) {
 	commandTag, err := db.Exec(ctx, `
 		INSERT INTO placemarks (id, farm_id, creator_id, type, name, note, lat, lng, visibility, created_at, updated_at, seq)
-		SELECT $1, $2, $3, $4, $5, coalesce($6, ''), $7, $8, $9, $10, $10,
-			(SELECT coalesce(max(seq) + 1, 0) FROM placemarks WHERE farm_id = $2)
-		WHERE NOT EXISTS (SELECT FROM deleted_placemarks WHERE id = $1)
+		VALUES ($1, $2, $3, $4, $5, coalesce($6, ''), $7, $8, $9, $10, $10,
+			(SELECT coalesce(max(seq) + 1, 0) FROM placemarks WHERE farm_id = $2))
 		ON CONFLICT (id) DO NOTHING`,
 		creation.ID, farmID, creatorID, creation.Type, creation.Name, creation.Note, creation.Lat, creation.Lng,
 		creation.Visibility, createdAt)
 	return commandTag.RowsAffected() > 0, err
+}
+
+// requireUndeletedID returns not_found for the id of a deleted placemark. Call it after insertPlacemark, which waits
+// for a deletion in progress.
+func requireUndeletedID(ctx context.Context, db postgres.Querier, id uuid.UUID) error {
+	isDeleted, err := postgres.QueryValue[bool](ctx, db, `SELECT EXISTS (SELECT FROM deleted_placemarks WHERE id = $1)`, id)
+	if isDeleted {
+		return newNotFound(id)
+	}
+	return err
 }
 
 // savePlacemark writes the editable fields and the shares.
@@ -118,7 +127,7 @@ func replaceShares(ctx context.Context, db postgres.Querier, id, farmID uuid.UUI
 func deletePlacemark(ctx context.Context, db postgres.Querier, id uuid.UUID) error {
 	_, err := db.Exec(ctx, `
 		WITH deleted AS (DELETE FROM placemarks WHERE id = $1 RETURNING id, farm_id)
-		INSERT INTO deleted_placemarks (id, farm_id) SELECT id, farm_id FROM deleted ON CONFLICT DO NOTHING`,
+		INSERT INTO deleted_placemarks (id, farm_id) SELECT id, farm_id FROM deleted`,
 		id)
 	return err
 }
