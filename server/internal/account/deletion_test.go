@@ -94,6 +94,19 @@ func TestDeletionPassesRecordsInFormerFarmToItsOwner(t *testing.T) {
 	assert.Equal(t, farm.Owner.ID, DecodeBody[api.Placemark](farm.Owner.Get(placemarkPath)).CreatorID)
 }
 
+func TestDeletionTellsFormerFarmToFetchTransferredRecords(t *testing.T) {
+	t.Parallel()
+	farm, tom := startWithMember(t)
+	createPlacemark(farm, tom)
+	removeMember(farm, tom)
+	socket := farm.Owner.ConnectSocket()
+	socket.DrainEvents()
+
+	tom.Delete("/me").RequireSuccess()
+
+	assert.Subset(t, socket.DrainChangedCollections(), []api.Collection{api.CollectionPlacemarks, api.CollectionTasks})
+}
+
 func TestDeletionKeepsMessagesAndTracks(t *testing.T) {
 	t.Parallel()
 	farm, tom := startWithMember(t)

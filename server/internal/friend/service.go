@@ -94,16 +94,14 @@ func (s *Service) EndFriendship(ctx context.Context, caller feature.Caller, id u
 	})
 }
 
-// EndUserFriendships ends every friendship in which the user is the provider.
+// EndUserFriendships ends every friendship in which the user is the provider. The caller holds
+// farm.LockParticipants for each of their farms.
 func EndUserFriendships(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
 	friendships, err := listByProvider(ctx, tx, userID)
 	if err != nil {
 		return err
 	}
 	for _, friendship := range friendships {
-		if err := farm.LockParticipants(ctx, tx, friendship.FarmID); err != nil {
-			return err
-		}
 		if err := endFriendship(ctx, tx, friendship); err != nil {
 			return err
 		}

@@ -29,10 +29,8 @@ func listFriendships(ctx context.Context, db postgres.Querier, farmID, providerI
 		farmID, providerID)
 }
 
-// listByProvider orders by farm id, which is the order in which a transaction locks several farms.
 func listByProvider(ctx context.Context, db postgres.Querier, providerID uuid.UUID) ([]api.Friendship, error) {
-	return postgres.QueryRecords[api.Friendship](ctx, db,
-		selectFriendships+`WHERE provider_user_id = $1 ORDER BY farm_id`, providerID)
+	return postgres.QueryRecords[api.Friendship](ctx, db, selectFriendships+`WHERE provider_user_id = $1`, providerID)
 }
 
 // lockUserByFriendCode locks the user's row, so that the account is not deleted before the friendship is committed.

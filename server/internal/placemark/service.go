@@ -104,12 +104,3 @@ func (s *Service) DeletePlacemark(ctx context.Context, caller feature.Caller, id
 		return publishRemoval(ctx, tx, id, event.Audience{FarmID: placemark.FarmID, UserIDs: placemark.SharedFriendIds})
 	})
 }
-
-// TransferCreatedPlacemarks passes each placemark that the user created to the owner of its farm.
-func TransferCreatedPlacemarks(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
-	participantIDs, err := transferToFarmOwners(ctx, tx, userID)
-	if err != nil || len(participantIDs) == 0 {
-		return err
-	}
-	return event.PublishCollectionChange(ctx, tx, event.Audience{UserIDs: participantIDs}, api.CollectionPlacemarks)
-}

@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"headland/internal/api"
 	"headland/internal/photo"
@@ -132,15 +133,12 @@ func deletePlacemark(ctx context.Context, db postgres.Querier, id uuid.UUID) err
 	return err
 }
 
-// transferToFarmOwners returns the participants of the farms in which a placemark changed its creator.
-func transferToFarmOwners(ctx context.Context, db postgres.Querier, creatorID uuid.UUID) ([]uuid.UUID, error) {
-	return postgres.QueryValues[uuid.UUID](ctx, db, `
-		WITH transferred AS (
-			UPDATE placemarks SET creator_id = farms.owner_id, revision = revision + 1
-			FROM farms
-			WHERE farms.id = farm_id AND creator_id = $1
-			RETURNING farm_id
-		)
-		SELECT DISTINCT user_id FROM farm_participants WHERE farm_id IN (SELECT farm_id FROM transferred)`,
-		creatorID)
+// TransferCreatedPlacemarks passes each placemark that the user created to the owner of its farm. It publishes no event.
+func TransferCreatedPlacemarks(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
+	_, err := tx.Exec(ctx, `
+		UPDATE placemarks SET creator_id = farms.owner_id, revision = revision + 1
+		FROM farms
+		WHERE farms.id = farm_id AND creator_id = $1`,
+		userID)
+	return err
 }

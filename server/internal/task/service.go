@@ -5,10 +5,8 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"headland/internal/api"
-	"headland/internal/event"
 	"headland/internal/feature"
 	"headland/internal/optional"
 	"headland/internal/pagination"
@@ -49,13 +47,4 @@ func (s *Service) ListTasks(
 	}
 	items, nextCursor, err := pagination.SplitPage(tasks, pageSize, getSortKey)
 	return api.TaskList{Items: items, NextCursor: nextCursor}, err
-}
-
-// TransferCreatedTasks makes the owner of each farm the creator of the tasks that userID created in it.
-func TransferCreatedTasks(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
-	ownerIDs, err := replaceCreatorWithOwner(ctx, tx, userID)
-	if err != nil || len(ownerIDs) == 0 {
-		return err
-	}
-	return event.PublishCollectionChange(ctx, tx, event.Audience{UserIDs: ownerIDs}, api.CollectionTasks)
 }

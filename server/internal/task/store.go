@@ -82,15 +82,9 @@ func listViewerIDs(ctx context.Context, db postgres.Querier, task api.Task) ([]u
 		task.FarmID, task.CreatorID, task.AssigneeID)
 }
 
-// replaceCreatorWithOwner returns the ids of the owners who received a task.
-func replaceCreatorWithOwner(ctx context.Context, db postgres.Querier, creatorID uuid.UUID) ([]uuid.UUID, error) {
-	return postgres.QueryValues[uuid.UUID](ctx, db, `
-		WITH transferred AS (
-			UPDATE tasks SET creator_id = farms.owner_id
-			FROM farms
-			WHERE farms.id = tasks.farm_id AND tasks.creator_id = $1
-			RETURNING farms.owner_id
-		)
-		SELECT DISTINCT owner_id FROM transferred`,
-		creatorID)
+// TransferCreatedTasks passes each task that the user created to the owner of its farm. It publishes no event.
+func TransferCreatedTasks(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
+	_, err := tx.Exec(ctx,
+		`UPDATE tasks SET creator_id = farms.owner_id FROM farms WHERE farms.id = farm_id AND creator_id = $1`, userID)
+	return err
 }
