@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"io/fs"
+	"log/slog"
 	"os"
 	"time"
 
@@ -52,6 +53,7 @@ func (s *Service) OpenPhoto(ctx context.Context, caller feature.Caller, id uuid.
 	}
 	file, err := os.Open(s.files.getPath(record.StoragePath, size))
 	if errors.Is(err, fs.ErrNotExist) {
+		slog.WarnContext(ctx, "photo has no file in PHOTO_DIRECTORY", "photoId", id, "error", err)
 		return nil, newNotFound(id)
 	}
 	return file, err
