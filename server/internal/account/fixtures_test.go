@@ -1,11 +1,19 @@
 package account_test
 
 import (
+	"testing"
+
 	"github.com/google/uuid"
 
 	"headland/internal/api"
 	. "headland/internal/servertest"
 )
+
+// startFarmWithMember starts a server with a farm that has one member besides its owner.
+func startFarmWithMember(t *testing.T) (*Farm, *Client) {
+	farm := StartServer(t).CreateFarm("North Field")
+	return farm, farm.AddMember("Tom Keller")
+}
 
 func getMemberPath(farm *Farm, member *Client) string {
 	return farm.Path + "/members/" + member.ID.String()
@@ -23,13 +31,10 @@ func addAdmin(farm *Farm, displayName string) *Client {
 
 // startDriving turns the driver's sharing on, stores a fix and starts a session. It returns the session's path.
 func startDriving(farm *Farm, driver *Client) string {
-	machine := JSON{"id": uuid.New(), "name": "Tractor " + uuid.NewString()[:8], "kind": "tractor", "colour": "#F0C35A"}
-	farm.Owner.Post(farm.Path+"/machines", machine).RequireSuccess()
 	driver.SetSharing(true)
 	driver.Post("/locations", driver.Server.NewFix(52)).RequireSuccess()
-	id := uuid.NewString()
-	driver.Post("/track-sessions", JSON{"id": id, "machineId": machine["id"], "startedAt": driver.Server.Now()}).RequireSuccess()
-	return "/track-sessions/" + id
+	session := DecodeBody[api.TrackSession](driver.StartTrackSession(farm.AddMachine("Tractor 1").ID))
+	return "/track-sessions/" + session.ID.String()
 }
 
 func getSessionState(client *Client, sessionPath string) api.TrackSessionState {
@@ -43,14 +48,6 @@ func postTask(farm *Farm, creator, assignee *Client) Response {
 // createTask returns the path of a new task.
 func createTask(farm *Farm, creator, assignee *Client) string {
 	return "/tasks/" + DecodeBody[api.Task](postTask(farm, creator, assignee)).ID.String()
-}
-
-// createPlacemark returns the path of a new placemark.
-func createPlacemark(farm *Farm, creator *Client) string {
-	id := uuid.NewString()
-	placemark := JSON{"id": id, "type": "hazard", "name": "Power line", "lat": 52, "lng": 10, "visibility": "farm"}
-	creator.Post(farm.Path+"/placemarks", placemark).RequireSuccess()
-	return "/placemarks/" + id
 }
 
 // sendFarmMessage sends a message to the sender's only conversation, which is the farm's.

@@ -34,7 +34,7 @@ func TestRenameOfFriendReachesFarm(t *testing.T) {
 
 func TestSignOutOfDrivingPhoneEndsMachineSession(t *testing.T) {
 	t.Parallel()
-	farm, tom := startWithMember(t)
+	farm, tom := startFarmWithMember(t)
 	sessionPath := startDriving(farm, tom)
 
 	tom.Post("/auth/sign-out", nil).RequireSuccess()
@@ -44,7 +44,7 @@ func TestSignOutOfDrivingPhoneEndsMachineSession(t *testing.T) {
 
 func TestSignOutOfAnotherPhoneKeepsMachineSession(t *testing.T) {
 	t.Parallel()
-	farm, tom := startWithMember(t)
+	farm, tom := startFarmWithMember(t)
 	sessionPath := startDriving(farm, tom)
 
 	tom.Server.SignIn(tom.Email).Post("/auth/sign-out", nil).RequireSuccess()

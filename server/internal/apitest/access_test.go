@@ -41,7 +41,7 @@ var outsiders = [len(access{})]outsider{
 	{
 		name:         "removed friend",
 		createUser:   involveFriend,
-		revokeAccess: func(s scenario) { s.Owner.Delete("/friendships/" + s.friendshipID.String()).RequireSuccess() },
+		revokeAccess: func(s scenario) { s.EndFriendship(s.friendshipID) },
 	},
 	{
 		name: "removed member",
@@ -49,7 +49,7 @@ var outsiders = [len(access{})]outsider{
 			s.involved = s.AddMember("Paul Hayes")
 			return s.involved
 		},
-		revokeAccess: func(s scenario) { s.Owner.Delete(s.Path + "/members/" + s.involved.ID.String()).RequireSuccess() },
+		revokeAccess: func(s scenario) { s.RemoveMember(s.involved) },
 	},
 }
 
@@ -89,6 +89,26 @@ func TestEveryOperationGivesEachOutsiderTheExpectedStatus(t *testing.T) {
 				assert.Equal(t, expectedAccess[op.name][column], response.Status, "%s: %s", op.name, response.Body)
 			}
 		})
+	}
+}
+
+func TestNoResponseGivesMemberDataToFriend(t *testing.T) {
+	t.Parallel()
+	farmScenario := newScenario(t, StartServer(t))
+	farmScenario.Owner.Post("/locations", farmScenario.prepareFix().body).RequireSuccess()
+	farmScenario.createSessionWithPoints(10)
+
+	for _, op := range listOperations(t) {
+		// joinFarm makes the friend a member.
+		if op.name == "joinFarm" {
+			continue
+		}
+		s := farmScenario
+		friend := involveFriend(&s)
+		prepared := s.prepareCall(op)
+		prepared.caller = friend
+
+		assertOmitsAll(t, op.performCall(t, prepared).Body, s.listMemberSecrets(), op.name)
 	}
 }
 

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"net/http"
 	"net/url"
+	"slices"
 	"strings"
 	"testing"
 	"time"
@@ -61,6 +62,7 @@ func listOperations(t testing.TB) []operation {
 	for name, schema := range document.Components.Schemas["ClientEvents"].Value.Properties {
 		operations = append(operations, operation{name: name, bodySchema: schema.Value})
 	}
+	slices.SortFunc(operations, func(left, right operation) int { return cmp.Compare(left.name, right.name) })
 	return operations
 }
 

@@ -96,6 +96,13 @@ func TestSixthAttemptIsRefusedAfterParallelAttempts(t *testing.T) {
 	s.VerifyCode(email, code).RequireError(t, http.StatusUnauthorized, "wrong_code")
 }
 
+func TestCodeOfAnotherAddressIsRefused(t *testing.T) {
+	t.Parallel()
+	s := StartServer(t)
+
+	s.VerifyCode(email, s.RequestCode("tom@example.test")).RequireError(t, http.StatusUnauthorized, "wrong_code")
+}
+
 func TestCodeIsSingleUse(t *testing.T) {
 	t.Parallel()
 	s := StartServer(t)

@@ -46,6 +46,17 @@ func TestUseExtendsTokenLifetime(t *testing.T) {
 	client.Get("/me").RequireSuccess()
 }
 
+func TestExpiryJobDeletesUnusedToken(t *testing.T) {
+	t.Parallel()
+	s := StartServer(t)
+	s.SignIn(email)
+	s.AdvanceClock(90 * day)
+
+	s.RunPeriodicJob(auth.ExpireCredentialsJob)
+
+	assert.Zero(t, s.CountRows("tokens"))
+}
+
 func TestSignOutRevokesOnlyCallingToken(t *testing.T) {
 	t.Parallel()
 	s := StartServer(t)

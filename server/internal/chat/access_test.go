@@ -84,7 +84,7 @@ func TestRemovedMemberLeavesAllChatsOfTheFarm(t *testing.T) {
 	f := newFixture(t)
 	directChatID := openDirectChat(f.anna, f.tom)
 
-	f.removeMember(f.tom)
+	f.farm.RemoveMember(f.tom)
 
 	f.requireNoAccess(f.tom, f.farmChatID)
 	f.requireNoAccess(f.tom, directChatID)
@@ -94,7 +94,7 @@ func TestRemovedMembersOpenSocketReceivesNoMessage(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	socket := f.connectAndJoin(f.tom, f.farmChatID)
-	f.removeMember(f.tom)
+	f.farm.RemoveMember(f.tom)
 
 	sendText(f.anna, f.farmChatID, "Hello")
 
@@ -106,7 +106,7 @@ func TestConversationWithRemovedMemberIsClosedAndOmitsTheName(t *testing.T) {
 	f := newFixture(t)
 	directChatID := openDirectChat(f.anna, f.tom)
 
-	f.removeMember(f.tom)
+	f.farm.RemoveMember(f.tom)
 
 	assert.True(t, f.getConversation(f.anna, directChatID).IsClosed)
 	assert.NotContains(t, string(f.anna.Get("/conversations").Body), "Tom Keller")
@@ -128,7 +128,7 @@ func TestRemovedFriendsConversationStaysReadable(t *testing.T) {
 	rob, friendshipID := f.farm.AddFriend("Rob Fischer")
 	message := sendText(rob, openDirectChat(rob, f.anna), "Belts on Thursday")
 
-	f.removeFriend(friendshipID)
+	f.farm.EndFriendship(friendshipID)
 
 	for _, client := range []*Client{rob, f.anna} {
 		assert.True(t, f.getConversation(client, message.ConversationID).IsClosed)
@@ -143,7 +143,7 @@ func TestRemovingFriendClosesConversationOnOpenSockets(t *testing.T) {
 	conversationID := openDirectChat(rob, f.anna)
 	sockets := []*Socket{f.connectAndJoin(rob, conversationID), f.connectAndJoin(f.anna, conversationID)}
 
-	f.removeFriend(friendshipID)
+	f.farm.EndFriendship(friendshipID)
 
 	for _, socket := range sockets {
 		assert.Equal(t, "forbidden", socket.EmitEvent("message:send", newTextMessage(conversationID, "Hello")).Code)
@@ -158,7 +158,7 @@ func TestFriendWhoBecameMemberLosesConversationOnRemoval(t *testing.T) {
 	rob.Post("/farms/join", JSON{"inviteCode": f.farm.InviteCode}).RequireSuccess()
 	sendText(f.anna, conversationID, "Welcome to the team")
 
-	f.removeMember(rob)
+	f.farm.RemoveMember(rob)
 
 	f.requireNoAccess(rob, conversationID)
 }

@@ -56,7 +56,7 @@ func TestClosedConversationRefusesPhoto(t *testing.T) {
 	f := newFixture(t)
 	rob, friendshipID := f.farm.AddFriend("Rob Fischer")
 	message := sendPhotoMessage(rob, openDirectChat(rob, f.anna))
-	f.removeFriend(friendshipID)
+	f.farm.EndFriendship(friendshipID)
 
 	uploadPhoto(rob, message).RequireError(t, http.StatusForbidden, "forbidden")
 }

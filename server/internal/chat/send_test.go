@@ -49,7 +49,7 @@ func TestRepeatedSendSucceedsAfterConversationClosed(t *testing.T) {
 	creation := newTextMessage(openDirectChat(rob, f.anna), "Hello")
 	message := DecodeBody[api.Message](rob.Post("/messages", creation))
 
-	f.removeFriend(friendshipID)
+	f.farm.EndFriendship(friendshipID)
 
 	assert.Equal(t, message, DecodeBody[api.Message](rob.Post("/messages", creation)))
 }

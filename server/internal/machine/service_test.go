@@ -158,14 +158,22 @@ func TestMachineInSessionCannotBeArchived(t *testing.T) {
 	response.RequireError(t, http.StatusConflict, "machine_in_use")
 }
 
-func TestArchivedMachineStartsOnlyAfterRestoration(t *testing.T) {
+func TestArchivedMachineCannotBeStarted(t *testing.T) {
 	t.Parallel()
 	farm, machine := createFarmWithMachine(t)
 
 	editMachine(farm.Owner, machine, JSON{"archived": true}).RequireSuccess()
+
 	farm.Owner.StartTrackSession(machine.ID).RequireError(t, http.StatusConflict, "machine_archived")
+}
+
+func TestRestoredMachineCanBeStarted(t *testing.T) {
+	t.Parallel()
+	farm, machine := createFarmWithMachine(t)
+	editMachine(farm.Owner, machine, JSON{"archived": true}).RequireSuccess()
 
 	editMachine(farm.Owner, machine, JSON{"archived": false}).RequireSuccess()
+
 	farm.Owner.StartTrackSession(machine.ID).RequireSuccess()
 }
 

@@ -7,8 +7,8 @@ import (
 	. "headland/internal/servertest"
 )
 
-// startWithRegisteredDevice starts a server on which a new user has one passkey.
-func startWithRegisteredDevice(t *testing.T) (*Server, *PasskeyDevice) {
+// startServerWithPasskey starts a server on which a new user has one passkey.
+func startServerWithPasskey(t *testing.T) (*Server, *PasskeyDevice) {
 	s := StartServer(t)
 	phone := s.CreateUser("Anna Berg").NewPasskeyDevice()
 	phone.RegisterPasskey().RequireSuccess()

@@ -23,7 +23,7 @@ func TestRegisteredPasskeyIsListed(t *testing.T) {
 
 func TestCreationOptionsExcludeRegisteredPasskeys(t *testing.T) {
 	t.Parallel()
-	_, phone := startWithRegisteredDevice(t)
+	_, phone := startServerWithPasskey(t)
 
 	options := phone.RequestCreationOptions()
 
@@ -50,7 +50,7 @@ func TestChallengeOfAnotherUserIsRefused(t *testing.T) {
 
 func TestCredentialCannotBeRegisteredTwice(t *testing.T) {
 	t.Parallel()
-	s, phone := startWithRegisteredDevice(t)
+	s, phone := startServerWithPasskey(t)
 	phone.User = s.CreateUser("Tom Keller")
 
 	phone.RegisterPasskey().RequireError(t, http.StatusConflict, "passkey_exists")
@@ -68,7 +68,7 @@ func TestPasskeysAreLimitedToTwentyPerUser(t *testing.T) {
 
 func TestPasskeyOfAnotherUserCannotBeDeleted(t *testing.T) {
 	t.Parallel()
-	s, phone := startWithRegisteredDevice(t)
+	s, phone := startServerWithPasskey(t)
 
 	response := s.CreateUser("Tom Keller").Delete("/me/passkeys/" + listPasskeys(phone.User)[0].ID.String())
 

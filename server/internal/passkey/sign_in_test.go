@@ -15,7 +15,7 @@ import (
 
 func TestPasskeySignsItsOwnerIn(t *testing.T) {
 	t.Parallel()
-	s, phone := startWithRegisteredDevice(t)
+	s, phone := startServerWithPasskey(t)
 
 	client := &Client{Server: s, Token: DecodeBody[api.Session](signIn(phone)).Token}
 
@@ -39,7 +39,7 @@ func TestSignInRecordsLastUseAndBackupState(t *testing.T) {
 
 func TestUnrequestedExtensionOutputsAreIgnored(t *testing.T) {
 	t.Parallel()
-	s, phone := startWithRegisteredDevice(t)
+	s, phone := startServerWithPasskey(t)
 	assertion := phone.CreateAssertion()
 	assertion["clientExtensionResults"] = JSON{"largeBlob": JSON{}, "prf": nil}
 	assertion["authenticatorAttachment"] = nil
@@ -49,7 +49,7 @@ func TestUnrequestedExtensionOutputsAreIgnored(t *testing.T) {
 
 func TestReplayedAssertionIsRefused(t *testing.T) {
 	t.Parallel()
-	s, phone := startWithRegisteredDevice(t)
+	s, phone := startServerWithPasskey(t)
 	assertion := phone.CreateAssertion()
 	submitAssertion(s, assertion).RequireSuccess()
 
@@ -58,7 +58,7 @@ func TestReplayedAssertionIsRefused(t *testing.T) {
 
 func TestParallelReplaysIssueOneToken(t *testing.T) {
 	t.Parallel()
-	s, phone := startWithRegisteredDevice(t)
+	s, phone := startServerWithPasskey(t)
 	assertion := phone.CreateAssertion()
 	initialTokenCount := s.CountRows("tokens")
 
@@ -69,7 +69,7 @@ func TestParallelReplaysIssueOneToken(t *testing.T) {
 
 func TestInvalidAssertionIsRefused(t *testing.T) {
 	t.Parallel()
-	s, phone := startWithRegisteredDevice(t)
+	s, phone := startServerWithPasskey(t)
 	otherUser := s.CreateUser("Tom Keller")
 
 	for name, alterDevice := range map[string]func(*PasskeyDevice){
@@ -99,7 +99,7 @@ func TestMalformedAssertionIsRefused(t *testing.T) {
 
 func TestDeviceBoundPasskeyWithRepeatedCounterIsRefused(t *testing.T) {
 	t.Parallel()
-	_, phone := startWithRegisteredDevice(t)
+	_, phone := startServerWithPasskey(t)
 	phone.Credential.Counter = 5
 	signIn(phone).RequireSuccess()
 
@@ -108,7 +108,7 @@ func TestDeviceBoundPasskeyWithRepeatedCounterIsRefused(t *testing.T) {
 
 func TestChallengeExpiresAfterFiveMinutes(t *testing.T) {
 	t.Parallel()
-	s, phone := startWithRegisteredDevice(t)
+	s, phone := startServerWithPasskey(t)
 	assertion := phone.CreateAssertion()
 
 	s.AdvanceClock(5 * time.Minute)
@@ -118,7 +118,7 @@ func TestChallengeExpiresAfterFiveMinutes(t *testing.T) {
 
 func TestExpiryJobDeletesOnlyOldChallenges(t *testing.T) {
 	t.Parallel()
-	s, phone := startWithRegisteredDevice(t)
+	s, phone := startServerWithPasskey(t)
 	phone.CreateAssertion()
 	s.AdvanceClock(5 * time.Minute)
 	recentAssertion := phone.CreateAssertion()
@@ -131,7 +131,7 @@ func TestExpiryJobDeletesOnlyOldChallenges(t *testing.T) {
 
 func TestDeletedPasskeyIsRefused(t *testing.T) {
 	t.Parallel()
-	_, phone := startWithRegisteredDevice(t)
+	_, phone := startServerWithPasskey(t)
 
 	phone.User.Delete("/me/passkeys/" + listPasskeys(phone.User)[0].ID.String()).RequireSuccess()
 
@@ -140,7 +140,7 @@ func TestDeletedPasskeyIsRefused(t *testing.T) {
 
 func TestAccountDeletionDeletesPasskeys(t *testing.T) {
 	t.Parallel()
-	s, phone := startWithRegisteredDevice(t)
+	s, phone := startServerWithPasskey(t)
 
 	phone.User.Delete("/me").RequireSuccess()
 

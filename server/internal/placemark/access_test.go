@@ -20,7 +20,7 @@ func TestPermissionsByRole(t *testing.T) {
 	s := StartServer(t)
 	farm := s.CreateFarm("North Field")
 	creator, member, formerMember := farm.AddMember("Tom Keller"), farm.AddMember("Maria Silva"), farm.AddMember("Paul Hayes")
-	farm.Owner.Delete(farm.Path + "/members/" + formerMember.ID.String()).RequireSuccess()
+	farm.RemoveMember(formerMember)
 	sharedFriend, _ := farm.AddFriend("Rob Fischer")
 	otherFriend, _ := farm.AddFriend("Dana Cole")
 	stranger := s.CreateFarm("South Field").Owner

@@ -141,7 +141,7 @@ func TestRemovedCreatorIsAFormerMember(t *testing.T) {
 	tom := farm.AddMember("Tom Keller")
 	_, path := farm.AddPlacemark(tom)
 
-	farm.Owner.Delete(farm.Path + "/members/" + tom.ID.String()).RequireSuccess()
+	farm.RemoveMember(tom)
 
 	assert.Nil(t, DecodeBody[api.Placemark](farm.Owner.Get(path)).Creator)
 }

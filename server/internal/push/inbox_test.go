@@ -109,14 +109,27 @@ func TestMalformedQueryIsRefused(t *testing.T) {
 	}
 }
 
-func TestNotificationsExpireAfterSevenDays(t *testing.T) {
-	t.Parallel()
-	f := newFixture(t, nil)
+// sendExpiringNotifications sends two notifications and advances the clock until only the first is over 7 days old.
+func (f fixture) sendExpiringNotifications() {
 	f.sendNotification("expired")
 	f.server.AdvanceClock(time.Second)
 	f.sendNotification("retained")
 	f.server.AdvanceClock(7 * 24 * time.Hour)
+}
+
+func TestListingOmitsNotificationsOlderThanSevenDays(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, nil)
+
+	f.sendExpiringNotifications()
+
 	assert.Equal(t, []string{"retained"}, listTitles(f.tom, ""))
+}
+
+func TestExpiryJobDeletesOnlyOldNotifications(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, nil)
+	f.sendExpiringNotifications()
 
 	f.server.RunPeriodicJob(push.ExpireNotificationsJob)
 

@@ -61,6 +61,12 @@ func (f *Farm) AddMember(displayName string) *Client {
 	return member
 }
 
+// RemoveMember removes member as the farm's owner.
+func (f *Farm) RemoveMember(member *Client) {
+	f.Owner.Server.t.Helper()
+	f.Owner.Delete(f.Path + "/members/" + member.ID.String()).RequireSuccess()
+}
+
 // GetInviteCode returns the farm's current invite code.
 func (f *Farm) GetInviteCode() string {
 	return DecodeBody[api.Me](f.Owner.Get("/me")).Farm.InviteCode
@@ -78,6 +84,12 @@ func (f *Farm) AddFriend(displayName string) (*Client, uuid.UUID) {
 		f.ID, friend.ID, s.Now())
 	require.NoError(s.t, err)
 	return friend, friendshipID
+}
+
+// EndFriendship ends the friendship as the farm's owner.
+func (f *Farm) EndFriendship(friendshipID uuid.UUID) {
+	f.Owner.Server.t.Helper()
+	f.Owner.Delete("/friendships/" + friendshipID.String()).RequireSuccess()
 }
 
 // SetSharing turns the client's location sharing on or off.

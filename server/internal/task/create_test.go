@@ -38,7 +38,7 @@ func TestRepeatedCreateSucceedsAfterAssigneeHasLeft(t *testing.T) {
 	t.Parallel()
 	f := startTeam(t)
 	task := f.createTask(f.anna, nil)
-	f.removeMember(f.tom)
+	f.RemoveMember(f.tom)
 
 	assert.Equal(t, task.ID, f.createTask(f.anna, JSON{"id": task.ID}).ID)
 }
@@ -71,7 +71,7 @@ func TestInvalidFieldIsNamedInError(t *testing.T) {
 		"dueAt":       {"tomorrow"},
 		"assigneeId":  {otherFarm.Owner.ID, uuid.New()},
 		"placemarkId": {createPlacemark(otherFarm), uuid.New()},
-		"machineId":   {createMachine(otherFarm), uuid.New()},
+		"machineId":   {otherFarm.AddMachine("Tractor 2").ID, uuid.New()},
 	} {
 		for _, value := range values {
 			fields := JSON{fieldName: value}
@@ -107,7 +107,7 @@ func TestFriendReceivesFarmAndMachineNames(t *testing.T) {
 	f := startTeam(t)
 	rob, _ := f.AddFriend("Rob Fischer")
 
-	task := getTask(rob, f.createTask(f.anna, JSON{"assigneeId": rob.ID, "machineId": createMachine(f.Farm)}))
+	task := getTask(rob, f.createTask(f.anna, JSON{"assigneeId": rob.ID, "machineId": f.AddMachine("Tractor 2").ID}))
 
 	assert.Equal(t, "North Field", task.FarmName)
 	assert.Equal(t, new("Tractor 2"), task.MachineName)

@@ -16,7 +16,7 @@ import (
 func TestEditKeepsOmittedFields(t *testing.T) {
 	t.Parallel()
 	f := startTeam(t)
-	task := f.createTask(f.anna, JSON{"notes": "10W-40", "dueAt": f.server.Now(), "machineId": createMachine(f.Farm)})
+	task := f.createTask(f.anna, JSON{"notes": "10W-40", "dueAt": f.server.Now(), "machineId": f.AddMachine("Tractor 2").ID})
 
 	patchTask(f.anna, task, JSON{"title": "Change filter"}).RequireSuccess()
 
@@ -29,7 +29,7 @@ func TestNullClearsOptionalFields(t *testing.T) {
 	t.Parallel()
 	f := startTeam(t)
 	task := f.createTask(f.anna,
-		JSON{"dueAt": f.server.Now(), "machineId": createMachine(f.Farm), "placemarkId": createPlacemark(f.Farm)})
+		JSON{"dueAt": f.server.Now(), "machineId": f.AddMachine("Tractor 2").ID, "placemarkId": createPlacemark(f.Farm)})
 
 	edited := DecodeBody[api.Task](patchTask(f.anna, task, JSON{"dueAt": nil, "machineId": nil, "placemarkId": nil}))
 

@@ -38,20 +38,9 @@ func (f team) createTask(creator *Client, fields JSON) api.Task {
 	return DecodeBody[api.Task](f.postTask(creator, fields))
 }
 
-func (f team) removeMember(member *Client) {
-	f.anna.Delete(f.Path + "/members/" + member.ID.String()).RequireSuccess()
-}
-
 func createPlacemark(farm *Farm) uuid.UUID {
-	return DecodeBody[api.Placemark](farm.Owner.Post(farm.Path+"/placemarks", JSON{
-		"id": uuid.New(), "type": "other", "name": "Workshop", "lat": 52, "lng": 10, "visibility": "farm",
-	})).ID
-}
-
-func createMachine(farm *Farm) uuid.UUID {
-	return DecodeBody[api.Machine](farm.Owner.Post(farm.Path+"/machines", JSON{
-		"id": uuid.New(), "name": "Tractor 2", "kind": "tractor", "colour": "#62CF8F",
-	})).ID
+	placemark, _ := farm.AddPlacemark(farm.Owner)
+	return placemark.ID
 }
 
 func getTaskPath(task api.Task) string {

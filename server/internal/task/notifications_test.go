@@ -74,7 +74,7 @@ func TestRemovedMemberIsNotNotified(t *testing.T) {
 	t.Parallel()
 	f := startTeam(t)
 	task := f.createTask(f.tom, nil)
-	f.removeMember(f.tom)
+	f.RemoveMember(f.tom)
 
 	postComment(f.anna, task, "Who takes this?").RequireSuccess()
 	patchTask(f.anna, task, JSON{"assigneeId": f.maria.ID}).RequireSuccess()
@@ -87,7 +87,7 @@ func TestFailedPushDoesNotBlockChanges(t *testing.T) {
 	sender := &dev.FakePushSender{Err: errors.New("push sender is unavailable")}
 	f := startTeam(t, func(options *server.Options) { options.PushSender = sender })
 	task := f.createTask(f.anna, nil)
-	require.Eventually(t, func() bool { return len(sender.GetCalls()) > 0 }, Timeout, 10*time.Millisecond)
+	require.Eventually(t, func() bool { return len(sender.GetCalls()) > 0 }, Timeout, PollInterval)
 
 	postStatus(f.tom, task, api.TaskStatusDone).RequireSuccess()
 

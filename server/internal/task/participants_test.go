@@ -15,7 +15,7 @@ func TestRemovedMemberIsNotNamedInTaskOrHistory(t *testing.T) {
 	task := f.createTask(f.anna, nil)
 	postComment(f.tom, task, "On my way").RequireSuccess()
 
-	f.removeMember(f.tom)
+	f.RemoveMember(f.tom)
 
 	assert.Nil(t, getTask(f.anna, task).Assignee)
 	assert.Nil(t, listEvents(f.anna, task)[1].Actor)
@@ -25,7 +25,7 @@ func TestTaskOfRemovedMemberStaysEditable(t *testing.T) {
 	t.Parallel()
 	f := startTeam(t)
 	task := f.createTask(f.anna, nil)
-	f.removeMember(f.tom)
+	f.RemoveMember(f.tom)
 
 	patchTask(f.anna, task, JSON{"title": "Edited", "assigneeId": f.tom.ID}).RequireSuccess()
 }
@@ -35,7 +35,7 @@ func TestRemovedCreatorLosesTask(t *testing.T) {
 	f := startTeam(t)
 	task := f.createTask(f.maria, nil)
 
-	f.removeMember(f.maria)
+	f.RemoveMember(f.maria)
 
 	assert.Empty(t, listTitles(f.maria, "assignedByMe"))
 	f.maria.Get(getTaskPath(task)).RequireError(t, http.StatusNotFound, "not_found")
@@ -47,7 +47,7 @@ func TestRemovedFriendLosesTask(t *testing.T) {
 	rob, friendshipID := f.AddFriend("Rob Fischer")
 	task := f.createTask(f.anna, JSON{"assigneeId": rob.ID})
 
-	f.anna.Delete("/friendships/" + friendshipID.String()).RequireSuccess()
+	f.EndFriendship(friendshipID)
 
 	assert.Empty(t, listTitles(rob, "mine"))
 	rob.Get(getTaskPath(task)).RequireError(t, http.StatusNotFound, "not_found")

@@ -64,7 +64,7 @@ func setUpRow(f team, row permissionRow, taskCount int) (*Client, []api.Task) {
 		}
 	}
 	if row.Role == "formerAssignee" {
-		f.removeMember(user)
+		f.RemoveMember(user)
 	}
 	return user, tasks
 }

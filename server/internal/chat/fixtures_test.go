@@ -48,16 +48,6 @@ func (f fixture) markRead(client *Client, seq int) {
 	require.True(f.t, client.ConnectSocket().EmitEvent("read", JSON{"conversationId": f.farmChatID, "seq": seq}).OK)
 }
 
-func (f fixture) removeMember(member *Client) {
-	f.t.Helper()
-	f.anna.Delete(f.farm.Path + "/members/" + member.ID.String()).RequireSuccess()
-}
-
-func (f fixture) removeFriend(friendshipID uuid.UUID) {
-	f.t.Helper()
-	f.anna.Delete("/friendships/" + friendshipID.String()).RequireSuccess()
-}
-
 func listConversations(client *Client) []api.Conversation {
 	return DecodeItems[api.Conversation](client.Get("/conversations"))
 }

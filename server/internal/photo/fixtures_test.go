@@ -29,11 +29,9 @@ type fixture struct {
 func newFixture(t *testing.T) fixture {
 	t.Helper()
 	server := StartServer(t)
-	f := fixture{Farm: server.CreateFarm("North Field"), t: t, server: server, placemarkID: uuid.New()}
-	f.Owner.Post(f.Path+"/placemarks", JSON{
-		"id": f.placemarkID, "type": "gullyCover", "name": "Pond drain", "lat": 52, "lng": 10, "visibility": "farm",
-	}).RequireSuccess()
-	return f
+	farm := server.CreateFarm("North Field")
+	placemark, _ := farm.AddPlacemark(farm.Owner)
+	return fixture{Farm: farm, t: t, server: server, placemarkID: placemark.ID}
 }
 
 func (f fixture) newForm(file []byte) PhotoForm {
