@@ -75,7 +75,7 @@ func (s scenario) prepareCall(op operation) call {
 	prepared := prepare(s)
 	prepared.caller = cmp.Or(prepared.caller, s.Owner)
 	if prepared.parameters["farmId"] == nil {
-		prepared.parameters = withProperty(prepared.parameters, "farmId", s.ID)
+		prepared.parameters = cloneWithProperty(prepared.parameters, "farmId", s.ID)
 	}
 	return prepared
 }

@@ -10,7 +10,7 @@ import (
 
 func prepareNothing(scenario) call { return call{} }
 
-func referTo(id uuid.UUID) JSON { return JSON{"id": id} }
+func newIDParameters(id uuid.UUID) JSON { return JSON{"id": id} }
 
 // catalog returns a valid call of each operation.
 var catalog = map[string]func(s scenario) call{
@@ -41,7 +41,7 @@ var catalog = map[string]func(s scenario) call{
 	},
 	"listPasskeys": prepareNothing,
 	"deletePasskey": func(s scenario) call {
-		return call{parameters: referTo(decodeID(s.Owner.NewPasskeyDevice().RegisterPasskey()))}
+		return call{parameters: newIDParameters(decodeID(s.Owner.NewPasskeyDevice().RegisterPasskey()))}
 	},
 
 	"createFarm": func(s scenario) call { return call{caller: s.createUser(), body: JSON{"name": "South Field"}} },
@@ -75,40 +75,40 @@ var catalog = map[string]func(s scenario) call{
 
 	"createTask": func(s scenario) call { return call{body: s.newTask()} },
 	"listTasks":  func(scenario) call { return call{parameters: JSON{"filter": "all", "limit": 25}} },
-	"getTask":    func(s scenario) call { return call{parameters: referTo(s.createTask())} },
+	"getTask":    func(s scenario) call { return call{parameters: newIDParameters(s.createTask())} },
 	"updateTask": func(s scenario) call {
-		return call{parameters: referTo(s.createTask()), body: JSON{"title": "Order diesel", "updatedAt": s.server.Now()}}
+		return call{parameters: newIDParameters(s.createTask()), body: JSON{"title": "Order diesel", "updatedAt": s.server.Now()}}
 	},
 	"createTaskEvent": func(s scenario) call {
-		return call{parameters: referTo(s.createTask()), body: JSON{"id": uuid.New(), "kind": "statusChanged", "value": "done"}}
+		return call{parameters: newIDParameters(s.createTask()), body: JSON{"id": uuid.New(), "kind": "statusChanged", "value": "done"}}
 	},
-	"listTaskEvents":    func(s scenario) call { return call{parameters: referTo(s.createTask())} },
+	"listTaskEvents":    func(s scenario) call { return call{parameters: newIDParameters(s.createTask())} },
 	"listNotifications": prepareNothing,
 
 	"uploadPhoto": func(s scenario) call {
 		taskID := s.createTask().String()
 		return call{photoForm: &PhotoForm{ID: uuid.NewString(), OwnerType: "task", OwnerID: taskID, File: NewJPEG(s.t, 800, 600)}}
 	},
-	"getPhoto":    func(s scenario) call { return call{parameters: referTo(s.createPhoto())} },
-	"deletePhoto": func(s scenario) call { return call{parameters: referTo(s.createPhoto())} },
+	"getPhoto":    func(s scenario) call { return call{parameters: newIDParameters(s.createPhoto())} },
+	"deletePhoto": func(s scenario) call { return call{parameters: newIDParameters(s.createPhoto())} },
 
 	"listMachines":  prepareNothing,
 	"createMachine": func(scenario) call { return call{body: newMachine()} },
 	"updateMachine": func(s scenario) call {
-		return call{parameters: referTo(s.createMachine()), body: JSON{"archived": true, "updatedAt": s.server.Now()}}
+		return call{parameters: newIDParameters(s.createMachine()), body: JSON{"archived": true, "updatedAt": s.server.Now()}}
 	},
 	"createTrackSession": func(s scenario) call { return call{body: s.newEndedSession()} },
-	"getTrackSession":    func(s scenario) call { return call{parameters: referTo(s.createSession())} },
-	"getTrackLine":       func(s scenario) call { return call{parameters: referTo(s.createSessionWithPoints(300))} },
+	"getTrackSession":    func(s scenario) call { return call{parameters: newIDParameters(s.createSession())} },
+	"getTrackLine":       func(s scenario) call { return call{parameters: newIDParameters(s.createSessionWithPoints(300))} },
 	"appendTrackPoints": func(s scenario) call {
-		return call{caller: s.getDriver(), parameters: referTo(s.createSession()), body: s.newPoints(0, 10)}
+		return call{caller: s.getDriver(), parameters: newIDParameters(s.createSession()), body: s.newPoints(0, 10)}
 	},
 	"stopTrackSession": func(s scenario) call {
-		session := withProperty(s.newEndedSession(), "startedAt", s.server.Now())
+		session := cloneWithProperty(s.newEndedSession(), "startedAt", s.server.Now())
 		delete(session, "endedAt")
 		driver := s.AddMember("Lena Novak")
 		driver.SetSharing(true)
-		return call{parameters: referTo(decodeID(driver.Post("/track-sessions", session))), body: JSON{"endedAt": s.server.Now()}}
+		return call{parameters: newIDParameters(decodeID(driver.Post("/track-sessions", session))), body: JSON{"endedAt": s.server.Now()}}
 	},
 	"listTrackSessions": func(s scenario) call {
 		now := s.server.Now()
@@ -117,11 +117,11 @@ var catalog = map[string]func(s scenario) call{
 
 	"createPlacemark": func(s scenario) call { return call{body: s.newPlacemark()} },
 	"listPlacemarks":  prepareNothing,
-	"getPlacemark":    func(s scenario) call { return call{parameters: referTo(s.createPlacemark())} },
+	"getPlacemark":    func(s scenario) call { return call{parameters: newIDParameters(s.createPlacemark())} },
 	"updatePlacemark": func(s scenario) call {
-		return call{parameters: referTo(s.createPlacemark()), body: JSON{"name": "Low cable", "updatedAt": s.server.Now()}}
+		return call{parameters: newIDParameters(s.createPlacemark()), body: JSON{"name": "Low cable", "updatedAt": s.server.Now()}}
 	},
-	"deletePlacemark": func(s scenario) call { return call{parameters: referTo(s.createPlacemark())} },
+	"deletePlacemark": func(s scenario) call { return call{parameters: newIDParameters(s.createPlacemark())} },
 	"sharePlacemark": func(s scenario) call {
 		friend, _ := s.AddFriend("Dana Cole")
 		return call{parameters: JSON{"id": s.createPlacemark(), "userId": friend.ID}}
@@ -131,19 +131,19 @@ var catalog = map[string]func(s scenario) call{
 	"listFriendships":   prepareNothing,
 	"acceptFriendship": func(s scenario) call {
 		provider := s.createUser()
-		return call{caller: provider, parameters: referTo(s.requestFriendship(provider))}
+		return call{caller: provider, parameters: newIDParameters(s.requestFriendship(provider))}
 	},
 	"endFriendship": func(s scenario) call {
 		if !s.isFriendInvolved() {
 			_, s.friendshipID = s.AddFriend("Dana Cole")
 		}
-		return call{parameters: referTo(s.friendshipID)}
+		return call{parameters: newIDParameters(s.friendshipID)}
 	},
 
 	"listChatContacts":       prepareNothing,
 	"listConversations":      prepareNothing,
 	"openDirectConversation": func(s scenario) call { return call{caller: s.involved, body: JSON{"userId": s.Owner.ID}} },
-	"listMessages":           func(s scenario) call { return call{parameters: referTo(s.getConversationID())} },
+	"listMessages":           func(s scenario) call { return call{parameters: newIDParameters(s.getConversationID())} },
 	"sendMessage":            func(s scenario) call { return call{body: s.newMessage()} },
 	"message:send":           func(s scenario) call { return call{body: s.newMessage()} },
 	"join":                   func(s scenario) call { return call{body: JSON{"conversationIds": []any{s.getConversationID()}}} },

@@ -36,11 +36,11 @@ func listBodyVariants(schema *openapi3.Schema, body JSON) []JSON {
 		delete(withoutProperty, name)
 		variants = append(variants, withoutProperty)
 		for _, value := range unusualValues {
-			variants = append(variants, withProperty(body, name, value))
+			variants = append(variants, cloneWithProperty(body, name, value))
 		}
 		if items, isObjectArray := body[name].([]JSON); isObjectArray {
 			for _, item := range listBodyVariants(property.Value.Items.Value, items[0]) {
-				variants = append(variants, withProperty(body, name, []JSON{item}))
+				variants = append(variants, cloneWithProperty(body, name, []JSON{item}))
 			}
 		}
 	}
@@ -56,7 +56,7 @@ func listCallVariants(op operation, valid call) []call {
 		}
 		for _, value := range values {
 			variant := valid
-			variant.parameters = withProperty(valid.parameters, parameter.Value.Name, fmt.Sprintf("%.600s", fmt.Sprint(value)))
+			variant.parameters = cloneWithProperty(valid.parameters, parameter.Value.Name, fmt.Sprintf("%.600s", fmt.Sprint(value)))
 			variants = append(variants, variant)
 		}
 	}
@@ -78,7 +78,7 @@ func TestNoInputCausesServerError(t *testing.T) {
 		for _, variant := range listCallVariants(op, valid) {
 			// With a repeated id, a create would return the stored record without using the other values.
 			if id, isCreate := variant.body["id"].(uuid.UUID); isCreate && id == valid.body["id"] {
-				variant.body = withProperty(variant.body, "id", uuid.New())
+				variant.body = cloneWithProperty(variant.body, "id", uuid.New())
 			}
 			server.AdvanceClock(100 * time.Millisecond)
 

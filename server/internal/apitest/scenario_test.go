@@ -33,8 +33,8 @@ func newScenario(t testing.TB, server *Server) scenario {
 	return scenario{Farm: farm, t: t, server: server, involved: farm.AddMember("Tom Keller")}
 }
 
-// withProperty returns a copy of object in which name has value.
-func withProperty(object JSON, name string, value any) JSON {
+// cloneWithProperty returns a copy of object in which name has value.
+func cloneWithProperty(object JSON, name string, value any) JSON {
 	result := JSON{}
 	maps.Copy(result, object)
 	result[name] = value

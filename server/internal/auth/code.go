@@ -37,7 +37,7 @@ func (s *Service) RequestCode(ctx context.Context, emailInput string) error {
 	if err != nil {
 		return err
 	}
-	code := shortcode.GenerateNumeric()
+	code := shortcode.GenerateNumericCode()
 	codeID, err := s.storeCode(ctx, email, code)
 	if err != nil {
 		return err

@@ -93,7 +93,7 @@ func TestRemovedMemberLeavesAllChatsOfTheFarm(t *testing.T) {
 func TestRemovedMembersOpenSocketReceivesNoMessage(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	socket := f.connectAndJoin(f.tom, f.farmChatID)
+	socket := f.joinConversation(f.tom, f.farmChatID)
 	f.farm.RemoveMember(f.tom)
 
 	sendText(f.anna, f.farmChatID, "Hello")
@@ -141,7 +141,7 @@ func TestRemovingFriendClosesConversationOnOpenSockets(t *testing.T) {
 	f := newFixture(t)
 	rob, friendshipID := f.farm.AddFriend("Rob Fischer")
 	conversationID := openDirectChat(rob, f.anna)
-	sockets := []*Socket{f.connectAndJoin(rob, conversationID), f.connectAndJoin(f.anna, conversationID)}
+	sockets := []*Socket{f.joinConversation(rob, conversationID), f.joinConversation(f.anna, conversationID)}
 
 	f.farm.EndFriendship(friendshipID)
 

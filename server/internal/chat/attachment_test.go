@@ -25,7 +25,7 @@ func uploadPhoto(client *Client, message api.Message) Response {
 func TestUploadedPhotoCompletesItsMessage(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	socket := f.connectAndJoin(f.tom, f.farmChatID)
+	socket := f.joinConversation(f.tom, f.farmChatID)
 	message := sendPhotoMessage(f.anna, f.farmChatID)
 	require.Nil(t, message.Photo)
 

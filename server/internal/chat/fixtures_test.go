@@ -25,7 +25,7 @@ func newFixture(t *testing.T) fixture {
 	return fixture{Server: server, t: t, farm: farm, anna: farm.Owner, tom: farm.AddMember("Tom Keller"), farmChatID: farm.ID}
 }
 
-func (f fixture) connectAndJoin(client *Client, conversationID uuid.UUID) *Socket {
+func (f fixture) joinConversation(client *Client, conversationID uuid.UUID) *Socket {
 	f.t.Helper()
 	socket := client.ConnectSocket()
 	require.True(f.t, socket.EmitEvent("join", JSON{"conversationIds": []uuid.UUID{conversationID}}).OK)

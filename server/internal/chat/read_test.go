@@ -67,7 +67,7 @@ func TestReadStateReachesOnlyTheReadersConnections(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	sendTexts(f.anna, f.farmChatID, 3)
-	secondPhoneSocket, annaSocket := f.SignIn(f.tom.Email).ConnectSocket(), f.connectAndJoin(f.anna, f.farmChatID)
+	secondPhoneSocket, annaSocket := f.SignIn(f.tom.Email).ConnectSocket(), f.joinConversation(f.anna, f.farmChatID)
 
 	f.markRead(f.tom, 2)
 

@@ -18,7 +18,7 @@ import (
 func TestAcknowledgementAndEventHoldTheStoredMessage(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	socket := f.connectAndJoin(f.tom, f.farmChatID)
+	socket := f.joinConversation(f.tom, f.farmChatID)
 
 	acknowledgement := f.anna.ConnectSocket().EmitEvent("message:send", newTextMessage(f.farmChatID, " Gate is open "))
 
@@ -32,7 +32,7 @@ func TestAcknowledgementAndEventHoldTheStoredMessage(t *testing.T) {
 func TestRepeatedSendHasNoSecondEffect(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	socket := f.connectAndJoin(f.tom, f.farmChatID)
+	socket := f.joinConversation(f.tom, f.farmChatID)
 	creation := newTextMessage(f.farmChatID, "Hello")
 
 	messages := RunConcurrently(4, func(int) api.Message { return DecodeBody[api.Message](f.anna.Post("/messages", creation)) })
@@ -66,7 +66,7 @@ func TestMessageIDOfAnotherSenderIsRefused(t *testing.T) {
 func TestConcurrentMessagesArriveInSeqOrderWithoutGaps(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	socket := f.connectAndJoin(f.tom, f.farmChatID)
+	socket := f.joinConversation(f.tom, f.farmChatID)
 	senders := []*Client{f.anna, f.tom}
 
 	RunConcurrently(8, func(index int) api.Message { return sendText(senders[index%2], f.farmChatID, "Hello") })
@@ -77,7 +77,7 @@ func TestConcurrentMessagesArriveInSeqOrderWithoutGaps(t *testing.T) {
 func TestMessageOf4000EmojiArrivesLive(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	socket := f.connectAndJoin(f.tom, f.farmChatID)
+	socket := f.joinConversation(f.tom, f.farmChatID)
 	text := strings.Repeat("🚜", 4000)
 
 	f.anna.ConnectSocket().EmitEvent("message:send", newTextMessage(f.farmChatID, text))

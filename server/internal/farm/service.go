@@ -32,7 +32,7 @@ func (s *Service) CreateFarm(ctx context.Context, caller feature.Caller, name st
 		if _, err := user.LockByID(ctx, tx, caller.UserID); err != nil {
 			return api.Farm{}, err
 		}
-		farm, err := insertFarm(ctx, tx, name, shortcode.GenerateAlphanumeric(), caller.UserID, s.Clock.Now())
+		farm, err := insertFarm(ctx, tx, name, shortcode.GenerateAlphanumericCode(), caller.UserID, s.Clock.Now())
 		if err != nil {
 			return api.Farm{}, err
 		}

@@ -40,7 +40,7 @@ func GetMembership(ctx context.Context, db postgres.Querier, userID uuid.UUID) (
 // RotateInviteCode gives the farm a new invite code. The caller holds LockParticipants.
 func RotateInviteCode(ctx context.Context, tx pgx.Tx, farmID uuid.UUID) (api.Farm, error) {
 	return postgres.QueryRecord[api.Farm](ctx, tx,
-		`UPDATE farms SET invite_code = $2 WHERE id = $1 RETURNING `+farmColumns, farmID, shortcode.GenerateAlphanumeric())
+		`UPDATE farms SET invite_code = $2 WHERE id = $1 RETURNING `+farmColumns, farmID, shortcode.GenerateAlphanumericCode())
 }
 
 // DeleteMembership deletes the user's membership. The caller holds LockParticipants.

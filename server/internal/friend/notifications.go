@@ -11,7 +11,7 @@ import (
 	"headland/internal/push"
 )
 
-func (s *Service) notifyOfRequest(ctx context.Context, tx pgx.Tx, friendship api.Friendship, adminID uuid.UUID) error {
+func (s *Service) enqueueRequestNotification(ctx context.Context, tx pgx.Tx, friendship api.Friendship, adminID uuid.UUID) error {
 	return s.push.EnqueueNotification(ctx, tx, push.Notification{
 		RecipientIDs: []uuid.UUID{friendship.ProviderUserID},
 		ActorID:      adminID,
@@ -22,7 +22,7 @@ func (s *Service) notifyOfRequest(ctx context.Context, tx pgx.Tx, friendship api
 	})
 }
 
-func (s *Service) notifyOfAcceptance(ctx context.Context, tx pgx.Tx, friendship api.Friendship) error {
+func (s *Service) enqueueAcceptanceNotification(ctx context.Context, tx pgx.Tx, friendship api.Friendship) error {
 	adminIDs, err := listAdminIDs(ctx, tx, friendship.FarmID)
 	if err != nil {
 		return err

@@ -49,10 +49,10 @@ func (s *Service) RequestFriendship(
 		if err != nil || !isInserted {
 			return friendship, err
 		}
-		if err := s.notifyOfRequest(ctx, tx, friendship, caller.UserID); err != nil {
+		if err := s.enqueueRequestNotification(ctx, tx, friendship, caller.UserID); err != nil {
 			return api.Friendship{}, err
 		}
-		return friendship, publishToBothSides(ctx, tx, friendship, api.CollectionFriendships)
+		return friendship, publishFriendshipChange(ctx, tx, friendship, api.CollectionFriendships)
 	})
 }
 
@@ -69,11 +69,11 @@ func (s *Service) AcceptFriendship(ctx context.Context, caller feature.Caller, i
 		if friendship.Status == api.FriendshipStatusAccepted {
 			return friendship, nil
 		}
-		if err := markAccepted(ctx, tx, id); err != nil {
+		if err := markFriendshipAccepted(ctx, tx, id); err != nil {
 			return api.Friendship{}, err
 		}
 		friendship.Status = api.FriendshipStatusAccepted
-		if err := s.notifyOfAcceptance(ctx, tx, friendship); err != nil {
+		if err := s.enqueueAcceptanceNotification(ctx, tx, friendship); err != nil {
 			return api.Friendship{}, err
 		}
 		return friendship, publishAccessChange(ctx, tx, friendship)
@@ -157,11 +157,11 @@ func endFriendship(ctx context.Context, tx pgx.Tx, friendship api.Friendship) er
 
 // publishAccessChange names every collection whose content depends on the friendship.
 func publishAccessChange(ctx context.Context, tx pgx.Tx, friendship api.Friendship) error {
-	return publishToBothSides(ctx, tx, friendship,
+	return publishFriendshipChange(ctx, tx, friendship,
 		api.CollectionFriendships, api.CollectionPlacemarks, api.CollectionTasks, api.CollectionConversations)
 }
 
-func publishToBothSides(ctx context.Context, tx pgx.Tx, friendship api.Friendship, collections ...api.Collection) error {
+func publishFriendshipChange(ctx context.Context, tx pgx.Tx, friendship api.Friendship, collections ...api.Collection) error {
 	audience := event.Audience{FarmID: friendship.FarmID, UserIDs: []uuid.UUID{friendship.ProviderUserID}}
 	return event.PublishCollectionChange(ctx, tx, audience, collections...)
 }

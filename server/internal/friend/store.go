@@ -55,7 +55,7 @@ func getOrInsertFriendship(
 	return friendship, commandTag.RowsAffected() > 0, err
 }
 
-func markAccepted(ctx context.Context, db postgres.Querier, id uuid.UUID) error {
+func markFriendshipAccepted(ctx context.Context, db postgres.Querier, id uuid.UUID) error {
 	_, err := db.Exec(ctx, `UPDATE friendships SET status = 'accepted' WHERE id = $1`, id)
 	return err
 }

@@ -23,8 +23,8 @@ func resolveClientAddress(trustedProxies []netip.Prefix) middlewareFunc {
 	return middleware.ClientIPFromXFF(prefixes...)
 }
 
-// limitByAddress limits the operations on which a code can be guessed.
-func limitByAddress(requestsPerMinute int) middlewareFunc {
+// limitRequestsByAddress limits the operations on which a code can be guessed.
+func limitRequestsByAddress(requestsPerMinute int) middlewareFunc {
 	limiter := httprate.LimitBy(requestsPerMinute, time.Minute,
 		func(request *http.Request) (string, error) {
 			return httprate.CanonicalizeIP(middleware.GetClientIP(request.Context())), nil

@@ -61,7 +61,7 @@ func NewRouter(options Options) (http.Handler, error) {
 			setCommonHeaders(options.Dependencies.Clock),
 			resolveOperation(document),
 			resolveClientAddress(options.Config.TrustedProxies),
-			limitByAddress(options.Config.AuthRateLimitPerMinute),
+			limitRequestsByAddress(options.Config.AuthRateLimitPerMinute),
 			authenticateCaller(options.Services.Auth, options.Limiter),
 			newMiddleware(validateRequest),
 			serveConditionalGet,

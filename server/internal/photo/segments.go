@@ -40,20 +40,20 @@ func splitSegments(data []byte) ([]segment, error) {
 		return nil, apperror.NewValidationFailed("file is not a JPEG")
 	}
 	segments := []segment{{marker: markerStartOfImage, encoded: data[:2]}}
-	for rest := data[findMarker(data, 2):]; len(rest) >= 2 && len(segments) < maxSegmentCount; {
-		if rest[1] == markerEndOfImage {
-			return append(segments, segment{marker: markerEndOfImage, encoded: rest[:2]}), nil
+	for remainder := data[findMarker(data, 2):]; len(remainder) >= 2 && len(segments) < maxSegmentCount; {
+		if remainder[1] == markerEndOfImage {
+			return append(segments, segment{marker: markerEndOfImage, encoded: remainder[:2]}), nil
 		}
-		if len(rest) < 4 {
+		if len(remainder) < 4 {
 			break
 		}
-		payloadEnd := 2 + int(binary.BigEndian.Uint16(rest[2:]))
-		if payloadEnd < 4 || payloadEnd > len(rest) {
+		payloadEnd := 2 + int(binary.BigEndian.Uint16(remainder[2:]))
+		if payloadEnd < 4 || payloadEnd > len(remainder) {
 			break
 		}
-		segmentEnd := findMarker(rest, payloadEnd)
-		segments = append(segments, segment{marker: rest[1], payload: rest[4:payloadEnd], encoded: rest[:segmentEnd]})
-		rest = rest[segmentEnd:]
+		segmentEnd := findMarker(remainder, payloadEnd)
+		segments = append(segments, segment{marker: remainder[1], payload: remainder[4:payloadEnd], encoded: remainder[:segmentEnd]})
+		remainder = remainder[segmentEnd:]
 	}
 	return nil, apperror.NewValidationFailed("file is a truncated or corrupt JPEG")
 }

@@ -41,8 +41,8 @@ func getOwnPlacemark(ctx context.Context, db postgres.Querier, id, farmID, userI
 	return placemark, err
 }
 
-// lockForEdit locks the placemark and authorizes a write, which any member of its farm can make.
-func lockForEdit(ctx context.Context, tx pgx.Tx, id, userID uuid.UUID) (api.Placemark, farm.Relation, error) {
+// lockEditablePlacemark locks the placemark and authorizes a write, which any member of its farm can make.
+func lockEditablePlacemark(ctx context.Context, tx pgx.Tx, id, userID uuid.UUID) (api.Placemark, farm.Relation, error) {
 	farmID, err := getFarmID(ctx, tx, id)
 	if err != nil {
 		return api.Placemark{}, farm.RelationNone, err
@@ -60,9 +60,9 @@ func lockForEdit(ctx context.Context, tx pgx.Tx, id, userID uuid.UUID) (api.Plac
 	return placemark, relation, err
 }
 
-// lockForManagement is lockForEdit followed by authorizeManagement.
-func lockForManagement(ctx context.Context, tx pgx.Tx, id, userID uuid.UUID) (api.Placemark, error) {
-	placemark, relation, err := lockForEdit(ctx, tx, id, userID)
+// lockManageablePlacemark is lockEditablePlacemark followed by authorizeManagement.
+func lockManageablePlacemark(ctx context.Context, tx pgx.Tx, id, userID uuid.UUID) (api.Placemark, error) {
+	placemark, relation, err := lockEditablePlacemark(ctx, tx, id, userID)
 	if err != nil {
 		return api.Placemark{}, err
 	}

@@ -22,7 +22,7 @@ func (s *Service) AuthorizePhotoRead(ctx context.Context, db postgres.Querier, c
 
 // LockPhotoOwner implements photo.Owner. The row lock serializes parallel uploads, so the photo limit holds.
 func (s *Service) LockPhotoOwner(ctx context.Context, tx pgx.Tx, caller feature.Caller, id uuid.UUID) (uuid.UUID, error) {
-	placemark, _, err := lockForEdit(ctx, tx, id, caller.UserID)
+	placemark, _, err := lockEditablePlacemark(ctx, tx, id, caller.UserID)
 	return placemark.FarmID, err
 }
 

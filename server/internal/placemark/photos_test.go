@@ -55,7 +55,7 @@ func TestRepeatedUploadOfTheSixthPhotoSucceeds(t *testing.T) {
 	assert.Equal(t, photoID, DecodeBody[api.Photo](response).ID)
 }
 
-func TestPhotoLeavesUpdatedAtAlone(t *testing.T) {
+func TestPhotoDoesNotChangeUpdatedAt(t *testing.T) {
 	t.Parallel()
 	s := StartServer(t)
 	farm := s.CreateFarm("North Field")

@@ -68,7 +68,7 @@ func (s *Service) SharePlacemark(
 	ctx context.Context, caller feature.Caller, id, friendID uuid.UUID,
 ) (api.Placemark, error) {
 	return postgres.RunTransaction(ctx, s.Pool, func(tx pgx.Tx) (api.Placemark, error) {
-		placemark, err := lockForManagement(ctx, tx, id, caller.UserID)
+		placemark, err := lockManageablePlacemark(ctx, tx, id, caller.UserID)
 		if err != nil || slices.Contains(placemark.SharedFriendIds, friendID) {
 			return placemark, err
 		}
@@ -81,7 +81,7 @@ func (s *Service) SharePlacemark(
 		}
 		placemark.Visibility = api.PlacemarkVisibilityFarmAndFriends
 		placemark.SharedFriendIds = append(placemark.SharedFriendIds, friendID)
-		if err := savePlacemark(ctx, tx, placemark); err != nil {
+		if err := updatePlacemark(ctx, tx, placemark); err != nil {
 			return api.Placemark{}, err
 		}
 		return publishPlacemark(ctx, tx, id)
@@ -91,7 +91,7 @@ func (s *Service) SharePlacemark(
 // DeletePlacemark deletes a placemark with its photos.
 func (s *Service) DeletePlacemark(ctx context.Context, caller feature.Caller, id uuid.UUID) error {
 	return pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
-		placemark, err := lockForManagement(ctx, tx, id, caller.UserID)
+		placemark, err := lockManageablePlacemark(ctx, tx, id, caller.UserID)
 		if err != nil {
 			return err
 		}

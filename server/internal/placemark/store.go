@@ -82,8 +82,8 @@ func requireUndeletedID(ctx context.Context, db postgres.Querier, id uuid.UUID) 
 	return err
 }
 
-// savePlacemark writes the editable fields and the shares.
-func savePlacemark(ctx context.Context, db postgres.Querier, placemark api.Placemark) error {
+// updatePlacemark writes the editable fields and the shares.
+func updatePlacemark(ctx context.Context, db postgres.Querier, placemark api.Placemark) error {
 	_, err := db.Exec(ctx, `
 		UPDATE placemarks
 		SET type = $2, name = $3, note = $4, lat = $5, lng = $6, visibility = $7, updated_at = $8, revision = revision + 1

@@ -20,7 +20,7 @@ func (s *Service) UpdatePlacemark(
 	ctx context.Context, caller feature.Caller, id uuid.UUID, update api.PlacemarkUpdate,
 ) (api.Placemark, error) {
 	return postgres.RunTransaction(ctx, s.Pool, func(tx pgx.Tx) (api.Placemark, error) {
-		stored, relation, err := lockForEdit(ctx, tx, id, caller.UserID)
+		stored, relation, err := lockEditablePlacemark(ctx, tx, id, caller.UserID)
 		if err != nil {
 			return api.Placemark{}, err
 		}
@@ -41,7 +41,7 @@ func (s *Service) UpdatePlacemark(
 		if err := edit.CheckConflict(edited.UpdatedAt, stored.UpdatedAt); err != nil {
 			return api.Placemark{}, err
 		}
-		saved, err := saveEdit(ctx, tx, stored, edited)
+		saved, err := storeEdit(ctx, tx, stored, edited)
 		saved.OverwroteChange = new(edit.OverwritesChange(update.BaseUpdatedAt, stored.UpdatedAt))
 		return saved, err
 	})
@@ -66,8 +66,8 @@ func applyUpdate(
 	return placemark, err
 }
 
-func saveEdit(ctx context.Context, tx pgx.Tx, stored, edited api.Placemark) (api.Placemark, error) {
-	if err := savePlacemark(ctx, tx, edited); err != nil {
+func storeEdit(ctx context.Context, tx pgx.Tx, stored, edited api.Placemark) (api.Placemark, error) {
+	if err := updatePlacemark(ctx, tx, edited); err != nil {
 		return api.Placemark{}, err
 	}
 	if err := publishRevokedShares(ctx, tx, stored, edited); err != nil {

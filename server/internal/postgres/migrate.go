@@ -14,7 +14,7 @@ import (
 	"headland/migrations"
 )
 
-// ApplyMigrations brings the application's schema and River's up to date. Instances that start together take turns.
+// ApplyMigrations brings the application's schema and River's up to date. A lock serializes concurrent calls.
 func ApplyMigrations(ctx context.Context, pool *pgxpool.Pool) error {
 	lockConn, err := pgx.ConnectConfig(ctx, pool.Config().ConnConfig)
 	if err != nil {

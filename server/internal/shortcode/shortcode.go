@@ -16,13 +16,13 @@ const (
 	numericLength        = 6
 )
 
-// GenerateAlphanumeric returns a random invite code or friend code.
-func GenerateAlphanumeric() string {
+// GenerateAlphanumericCode returns a random invite code or friend code.
+func GenerateAlphanumericCode() string {
 	return generateCode(alphanumericAlphabet, alphanumericLength)
 }
 
-// GenerateNumeric returns a random sign-in code.
-func GenerateNumeric() string {
+// GenerateNumericCode returns a random sign-in code.
+func GenerateNumericCode() string {
 	return generateCode(numericAlphabet, numericLength)
 }
 

@@ -21,13 +21,13 @@ const (
 func getSession(ctx context.Context, db postgres.Querier, farmID, id uuid.UUID) (api.TrackSession, error) {
 	session, err := postgres.QueryRecord[api.TrackSession](ctx, db,
 		selectSessions+`WHERE id = $1 AND farm_id = $2`, id, farmID)
-	return session, postgres.ReplaceNoRows(err, newNotFoundError(id))
+	return session, postgres.ReplaceNoRows(err, newNotFound(id))
 }
 
 func lockSession(ctx context.Context, tx pgx.Tx, farmID, id uuid.UUID) (api.TrackSession, error) {
 	session, err := postgres.QueryRecord[api.TrackSession](ctx, tx,
 		selectSessions+`WHERE id = $1 AND farm_id = $2 FOR NO KEY UPDATE`, id, farmID)
-	return session, postgres.ReplaceNoRows(err, newNotFoundError(id))
+	return session, postgres.ReplaceNoRows(err, newNotFound(id))
 }
 
 func lockActiveSessionOfDriver(ctx context.Context, tx pgx.Tx, driverID uuid.UUID) (api.TrackSession, error) {

@@ -58,7 +58,7 @@ func resolveConflict(
 	case conflict.ID == creation.ID && isOwn:
 		return conflict, nil
 	case conflict.ID == creation.ID:
-		return api.TrackSession{}, newNotFoundError(creation.ID)
+		return api.TrackSession{}, newNotFound(creation.ID)
 	case isOwn:
 		return api.TrackSession{}, apperror.NewConflict("driver_in_session", "the caller's session %s is active", conflict.ID)
 	default:
@@ -66,6 +66,6 @@ func resolveConflict(
 	}
 }
 
-func newNotFoundError(sessionID uuid.UUID) error {
+func newNotFound(sessionID uuid.UUID) error {
 	return apperror.NewNotFound("track session", sessionID)
 }

@@ -43,7 +43,7 @@ func GetOrCreateByEmail(ctx context.Context, db postgres.Querier, email string, 
 		INSERT INTO users (email, colour, friend_code, created_at) VALUES ($1, $2, $3, $4)
 		ON CONFLICT (email) DO UPDATE SET email = excluded.email
 		RETURNING `+columns,
-		email, Colours[rand.N(len(Colours))], shortcode.GenerateAlphanumeric(), now)
+		email, Colours[rand.N(len(Colours))], shortcode.GenerateAlphanumericCode(), now)
 }
 
 // UpdateProfile sets the fields of update that are present.
