@@ -50,7 +50,7 @@ export default function NoticeHost(): ReactElement {
         Toast.hide();
     });
 
-    return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.s} />;
+    return <Toast type='notice' config={TOAST_CONFIG} topOffset={insets.top + SPACING.s} />;
 }
 
 function showToast(notice: Notice, onHide: () => void): void {

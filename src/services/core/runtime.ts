@@ -69,6 +69,7 @@ export function createRuntime(core: CoreServices): Runtime {
     lifecycle.enteredForeground.addListener(resumeInForeground);
     lifecycle.sessionStarted.addListener(resumeActivity);
     lifecycle.sessionEnding.addListener(socket.closeConnection);
+    lifecycle.periodicTaskStarted.addListener(outbox.sendDueItems);
     lifecycle.enteredBackground.addListener(outbox.releaseHeldItems);
     lifecycle.enteredBackground.addListener(cache.flushChanges);
 

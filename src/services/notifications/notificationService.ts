@@ -19,7 +19,7 @@ export interface NotificationService
 }
 
 export function createNotificationService(core: CoreServices & { runtime: Runtime }): NotificationService {
-    const { credentials, lifecycle, outbox, runtime } = core;
+    const { credentials, lifecycle, runtime } = core;
     const { notifier } = core.platform;
     const permissionStore = createStore<{ permission: NotificationPermission | null }>(() => ({ permission: null }));
     const presenter = createPresenter(core);
@@ -38,7 +38,7 @@ export function createNotificationService(core: CoreServices & { runtime: Runtim
 
     notifier.definePeriodicTask(async () => {
         await runtime.restoreState();
-        await Promise.all([lifecycle.periodicTaskStarted.emitEvent(), outbox.sendDueItems()]);
+        await lifecycle.periodicTaskStarted.emitEvent();
     });
     reportOutboxFailures(core, presenter);
     lifecycle.enteredForeground.addListener(async () => applyPermission(await notifier.getPermission()));

@@ -1,6 +1,6 @@
 import type { TrackSession } from '@api/schema';
 
-import { getMachineTotals, matchesFilter } from './trackFilter';
+import { getDayInterval, getMachineTotals, matchesFilter } from './trackFilter';
 
 const getLocalTime = (day: number, hour: number) => new Date(2026, 7, day, hour);
 
@@ -25,6 +25,16 @@ test('a session over local midnight matches exactly both days', () => {
 
     expect([9, 10, 11, 12].filter(matchesDay)).toEqual([10, 11]);
 });
+
+test.each([
+    { change: 'starts', from: new Date(2026, 2, 29), to: new Date(2026, 2, 30) },
+    { change: 'ends', from: new Date(2026, 9, 25), to: new Date(2026, 9, 26) },
+])(
+    'the day on which European daylight saving time $change runs from local midnight to local midnight',
+    ({ from, to }) => {
+        expect(getDayInterval(to.getTime() - 1)).toEqual({ from: from.toISOString(), to: to.toISOString() });
+    },
+);
 
 test('an active session from an earlier day matches today', () => {
     const session = createSession({ endedAt: null, state: 'active' });
