@@ -1,36 +1,37 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useIsFocused } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import heroImage from '@assets/images/sign-in-hero.png';
+import darkHeroImage from '@assets/images/sign-in-hero-dark.png';
+import lightHeroImage from '@assets/images/sign-in-hero.png';
 import Screen from '@components/Screen';
+import { useIsDarkTheme } from '@hooks/useColors';
 import { useFocusedInputScroll } from '@hooks/useFocusedInputScroll';
-import { LIGHT_COLORS, SPACING } from '@util/theme';
+import { DARK_COLORS, LIGHT_COLORS, SPACING } from '@util/theme';
 
 /** The height that the form needs. The picture takes the rest, within its limits. */
 const FORM_HEIGHT = 490;
-const SKY_COLOR = LIGHT_COLORS.primarySoft;
+const LIGHT_HERO = { image: lightHeroImage, skyColor: LIGHT_COLORS.primarySoft };
+const DARK_HERO = { image: darkHeroImage, skyColor: DARK_COLORS.infoSoft };
 
-/** The farm picture with a form below it. Its sky stays behind the status bar, in both themes and while scrolling. */
+/** The farm picture with a form below it. Its sky stays behind the status bar while scrolling. */
 export default function HeroLayout({ children }: { children: ReactNode }): ReactElement {
     const insets = useSafeAreaInsets();
-    const isFocused = useIsFocused();
+    const { image, skyColor } = useIsDarkTheme() ? DARK_HERO : LIGHT_HERO;
     const scrollProps = useFocusedInputScroll();
     const heroHeight = useWindowDimensions().height - insets.top - insets.bottom - FORM_HEIGHT;
     return (
         <Screen isFullBleed>
-            {isFocused && <StatusBar barStyle='dark-content' />}
-            <View style={{ height: insets.top, backgroundColor: SKY_COLOR }} />
+            <View style={{ height: insets.top, backgroundColor: skyColor }} />
             <ScrollView
                 {...scrollProps}
                 keyboardShouldPersistTaps='handled'
                 bounces={false}
                 contentContainerStyle={styles.content}
             >
-                <Image source={heroImage} accessibilityLabel='' style={[styles.hero, { height: heroHeight }]} />
+                <Image source={image} accessibilityLabel='' style={[styles.hero, { height: heroHeight }]} />
                 <View style={styles.form}>{children}</View>
             </ScrollView>
         </Screen>
