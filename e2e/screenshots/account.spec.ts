@@ -47,10 +47,8 @@ test('farm setup', async ({ openPhone }) => {
 
     await getButton(page, 'Open Headland').click();
     const { anna, farm } = await createTeam();
-    await setDeviceState(page, { areNotificationsAllowed: false });
     await captureMoreItem(page, 'Create or join a farm', 'farm-setup-later');
     await requestFriendship(anna, farm.id, rob);
-    await getButton(page, 'Dismiss notice').click();
     await captureScreen(page, 'more-provider');
 });
 
@@ -132,3 +130,19 @@ test('passkeys', async ({ openPhone }) => {
     await getButton(page, 'Dismiss notice').click();
     await captureScreen(page, 'passkeys');
 });
+
+for (const { title, name, urlPattern } of [
+    { title: 'Members', name: 'members', urlPattern: '**/members' },
+    { title: 'Friends', name: 'friends', urlPattern: '**/friendships' },
+]) {
+    test(`${name} that are not loaded`, async ({ openPhone }) => {
+        const page = await openPhone((await createTeam()).anna, {
+            preparePage: (newPage) => newPage.route(urlPattern, () => {}),
+        });
+        await captureMoreItem(page, title, `${name}-loading`);
+
+        await page.route(urlPattern, (route) => route.abort());
+        await page.reload();
+        await captureMoreItem(page, title, `${name}-error`);
+    });
+}

@@ -144,3 +144,12 @@ test('chat lists without anyone to chat with', async ({ openPhone }) => {
     await openTab(providerPage, 'Chat');
     await captureScreen(providerPage, 'chat-list-provider-empty');
 });
+
+test('conversation that is no longer accessible', async ({ openPhone }) => {
+    const page = await openPhone((await createTeam()).anna);
+    await openChat(page, 'North Field');
+    await page.route('**/conversations', (route) => route.fulfill({ json: { items: [] } }));
+    await page.evaluate(() => window.headland.services.sync.synchronizeState());
+    await expect(getText(page, 'Chat not available')).toBeVisible();
+    await captureScreen(page, 'chat-unavailable');
+});

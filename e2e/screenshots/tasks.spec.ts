@@ -57,7 +57,11 @@ test('task editor', async ({ openPhone }) => {
     await page.getByRole('textbox', { name: 'Notes' }).fill('Use 10W-40 from the top shelf and fit a new filter.');
     await selectChip(page, 'Today');
     await linkPlacemark(page, 'Workshop');
+    await getButton(page, 'Back').click();
+    await captureScreen(page, 'task-editor-discard');
+    await getButton(page, 'Keep editing').click();
     await getButton(page, 'Link a machine').click();
+    await captureScreen(page, 'task-machine-picker');
     await page.getByRole('radio', { name: 'Tractor 2' }).click();
     await chooseAssignee(page, 'Jonas Weber');
     await page.getByRole('textbox', { name: 'Title' }).fill('Change tractor oil');

@@ -1,4 +1,6 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+import { findAxeViolations, findSmallTargets } from './accessibility';
 
 const LARGE_PHONE = { width: 430, height: 932, topInset: 54, bottomInset: 34, fontScale: 1 };
 const SMALL_PHONE = { width: 360, height: 640, topInset: 24, bottomInset: 0, fontScale: 1 };
@@ -23,7 +25,7 @@ function scaleFonts(fontScale: number) {
     if (fontScale !== 1) document.head.append(style);
 }
 
-/** Saves the current state in each variant as screenshots/<name>.<variant>.png. */
+/** Saves the current state in each variant as screenshots/<name>.<variant>.png, and checks its accessibility. */
 export async function captureScreen(page: Page, name: string) {
     const originalViewport = page.viewportSize()!;
     const devTools = await page.context().newCDPSession(page);
@@ -36,6 +38,11 @@ export async function captureScreen(page: Page, name: string) {
         await page.evaluate(scaleFonts, variant.fontScale);
         await page.waitForTimeout(LAYOUT_ANIMATION_MS);
         await page.screenshot({ path: `screenshots/${name}.${variant.name}.png` });
+        expect.soft(await findSmallTargets(page), `touch targets of ${name}.${variant.name}`).toEqual([]);
+        // The large phone shows the most content, in both color schemes.
+        if (variant.width === LARGE_PHONE.width) {
+            expect.soft(await findAxeViolations(page), `axe on ${name}.${variant.name}`).toEqual([]);
+        }
     }
     await page.evaluate(scaleFonts, 1);
     await page.setViewportSize(originalViewport);
