@@ -7,6 +7,7 @@ import { RADII, SIZES, SPACING, TONES } from '@util/theme';
 import AppText from './AppText';
 import Button from './Button';
 import Icon, { type IconSource } from './Icon';
+import IconButton from './IconButton';
 
 interface BannerProps {
     icon: IconSource;
@@ -14,23 +15,27 @@ interface BannerProps {
     text?: string;
     tone?: 'warning' | 'danger' | 'primary';
     action?: { label: string; onPress(): void };
+    /** Shows the action as an arrow in place of the icon and the button, which leaves the width to the texts. */
+    isCompact?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
 /** Names a problem and offers its remedy. */
-export default function Banner({ icon, title, text, tone = 'warning', action, style }: BannerProps): ReactElement {
+export default function Banner(props: BannerProps): ReactElement {
+    const { icon, title, text, tone = 'warning', action, isCompact, style } = props;
     const colors = useColors();
     const { foreground, background } = TONES[tone];
     return (
         <View role='alert' style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-            <Icon source={icon} color={colors[foreground]} size={24} />
+            {!(action && isCompact) && <Icon source={icon} color={colors[foreground]} size={24} />}
             <View style={styles.texts}>
                 <AppText weight='semibold' color={foreground}>
                     {title}
                 </AppText>
                 {text !== undefined && <AppText variant='label'>{text}</AppText>}
             </View>
-            {action && <Button {...action} variant={tone} style={styles.action} />}
+            {action && isCompact && <IconButton {...action} icon='arrow-forward' variant={tone} />}
+            {action && !isCompact && <Button {...action} variant={tone} style={styles.action} />}
         </View>
     );
 }
@@ -38,11 +43,14 @@ export default function Banner({ icon, title, text, tone = 'warning', action, st
 const styles = StyleSheet.create({
     banner: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
+        justifyContent: 'flex-end',
         gap: SPACING.m,
         padding: SPACING.m,
         borderRadius: RADII.control,
     },
-    texts: { flex: 1 },
-    action: { minHeight: SIZES.touchTarget, maxWidth: '40%' },
+    // A button that would leave the texts less than this width moves below them.
+    texts: { flexGrow: 1, flexBasis: 144 },
+    action: { minHeight: SIZES.touchTarget },
 });

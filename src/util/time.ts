@@ -12,11 +12,16 @@ export function formatTime(timestamp: Timestamp): string {
     return format(timestamp, 'HH:mm');
 }
 
+/** Formats the local date: "12 Aug 2025". */
+export function formatDate(timestamp: Timestamp): string {
+    return format(timestamp, 'd MMM yyyy');
+}
+
 /** Formats the local day: "Today", "Yesterday", "Tomorrow", "Thu 12 Aug" or, in another year, "12 Aug 2025". */
 export function formatDay(timestamp: Timestamp, now: Timestamp): string {
     return (
         RELATIVE_DAY_NAMES[differenceInCalendarDays(timestamp, now)] ??
-        format(timestamp, isSameYear(timestamp, now) ? 'EEE d MMM' : 'd MMM yyyy')
+        (isSameYear(timestamp, now) ? format(timestamp, 'EEE d MMM') : formatDate(timestamp))
     );
 }
 

@@ -7,14 +7,14 @@ import { useStore } from 'zustand';
 import type { Member } from '@api/schema';
 import AppText from '@components/AppText';
 import Avatar from '@components/Avatar';
-import Button from '@components/Button';
 import FloatingCard from '@components/FloatingCard';
+import IconButton from '@components/IconButton';
 import Touchable from '@components/Touchable';
 import { useServices } from '@hooks/useServices';
 import { useMemberFix } from '@hooks/useTeam';
 import { formatLongAge, isStaleAge } from '@util/fixAge';
 import { getFirstName } from '@util/text';
-import { SIZES, SPACING } from '@util/theme';
+import { SPACING } from '@util/theme';
 
 import StatusText from './StatusText';
 import { useFixAgeMs } from './useFixAgeMs';
@@ -43,13 +43,7 @@ export default function FollowCard({ member }: { member: Member }): ReactElement
                     )}
                 </View>
             </Touchable>
-            <Button
-                label='Unfollow'
-                accessibilityLabel={`Unfollow ${firstName}`}
-                variant='secondary'
-                onPress={map.stopFollowing}
-                style={styles.unfollow}
-            />
+            <IconButton icon='close' label={`Unfollow ${firstName}`} variant='neutral' onPress={map.stopFollowing} />
         </FloatingCard>
     );
 }
@@ -58,5 +52,4 @@ const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
     member: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.m },
     texts: { flex: 1 },
-    unfollow: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.m },
 });

@@ -42,10 +42,10 @@ export default function InviteCard({
                         accessibilityLabel={`Share invite code ${formatShortCode(inviteCode)}`}
                         icon='share-outline'
                         onPress={shareInviteCode}
-                        style={styles.action}
+                        style={styles.codeButton}
                     />
                 )}
-                <StartDrivingButton variant='neutral' style={styles.action} />
+                <StartDrivingButton variant='neutral' hasIcon={!isCompact} style={styles.startButton} />
             </View>
         </FloatingCard>
     );
@@ -55,5 +55,6 @@ const styles = StyleSheet.create({
     compactCard: { gap: SPACING.s },
     code: { padding: SPACING.m, borderRadius: RADII.control },
     actions: { flexDirection: 'row', gap: SPACING.s },
-    action: { flex: 1, paddingHorizontal: SPACING.s },
+    codeButton: { flexGrow: 1, paddingHorizontal: SPACING.s },
+    startButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.xs },
 });

@@ -43,7 +43,7 @@ export default function MapScreen(): ReactElement {
                     <SharingCard />
                 </View>
                 {/* On a short screen, a banner and a sheet together would cover the whole map. */}
-                {!(isSheetOpen && isCardCompact) && <LocationBanner />}
+                {!(isSheetOpen && isCardCompact) && <LocationBanner isCompact={isCardCompact} />}
             </View>
             <View style={styles.controls}>
                 {platform.map.isAvailable && controlsLayout !== 'hidden' && (

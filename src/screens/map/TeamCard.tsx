@@ -31,7 +31,7 @@ export default function TeamCard({ farm, isCompact }: TeamCardProps): ReactEleme
     if (pendingLoad?.errorText !== undefined) {
         return (
             <FloatingCard>
-                <TeamLoadError text={pendingLoad.errorText} />
+                <TeamLoadError text={pendingLoad.errorText} isCompact={isCompact} />
                 <StartDrivingButton />
             </FloatingCard>
         );
@@ -45,7 +45,7 @@ export default function TeamCard({ farm, isCompact }: TeamCardProps): ReactEleme
                 onPress={() => setIsExpandedByUser(!isExpanded)}
             />
             {isExpanded && (pendingLoad ? <TeamMemberListSkeleton /> : <TeamMemberList />)}
-            <StartDrivingButton style={!isExpanded && styles.collapsedButton} />
+            <StartDrivingButton hasIcon={isExpanded} style={!isExpanded && styles.collapsedButton} />
         </FloatingCard>
     );
 }

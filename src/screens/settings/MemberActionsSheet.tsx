@@ -9,7 +9,7 @@ import { useMe } from '@hooks/useMe';
 import { useOpenDirectChat } from '@hooks/useOpenDirectChat';
 import { useServices } from '@hooks/useServices';
 import { listMemberActions, type MemberAction } from '@services/farm/memberActions';
-import { formatDay } from '@util/time';
+import { formatDate } from '@util/time';
 
 import { describeMemberAction } from './memberActionTexts';
 import MenuRow from './MenuRow';
@@ -25,7 +25,6 @@ const ERROR_TEXTS = { not_found: 'This person is no longer a member' };
 
 export default function MemberActionsSheet(props: MemberActionsSheetProps): ReactElement {
     const { farm, member, onClose } = props;
-    const { clock } = useServices();
     const actions = listMemberActions(farm, useMe().membership, member);
     const openDirectChat = useOpenDirectChat();
     const roleLabel = member.userId === farm.ownerId ? 'Owner' : ROLE_LABELS[member.role];
@@ -40,7 +39,7 @@ export default function MemberActionsSheet(props: MemberActionsSheetProps): Reac
             <SheetHeader
                 leading={<Avatar person={member} size={56} />}
                 title={member.displayName}
-                subtitle={`${roleLabel} · Joined: ${formatDay(member.joinedAt, clock.getNowMs())}`}
+                subtitle={`${roleLabel} · Joined ${formatDate(member.joinedAt)}`}
                 onClose={onClose}
             />
             <MenuRow icon='chatbubble' title='Chat' hasSeparator={false} onPress={openChat} />

@@ -7,11 +7,11 @@ import IconTile from '@components/IconTile';
 import ListRow from '@components/ListRow';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useServices } from '@hooks/useServices';
-import { formatDay } from '@util/time';
+import { formatDate } from '@util/time';
 
 export default function PasskeyRow({ passkey }: { passkey: Passkey }): ReactElement {
     const { id, name, isSynced, createdAt, lastUsedAt } = passkey;
-    const { passkeys, clock } = useServices();
+    const { passkeys } = useServices();
     const removal = useConfirmedAction(
         {
             icon: 'trash-outline',
@@ -32,7 +32,7 @@ export default function PasskeyRow({ passkey }: { passkey: Passkey }): ReactElem
                         {isSynced ? 'Synced to your other devices' : 'Only on that device'}
                     </AppText>
                     <AppText variant='label' color='muted'>
-                        {lastUsedAt ? 'Last used' : 'Added'}: {formatDay(lastUsedAt ?? createdAt, clock.getNowMs())}
+                        {lastUsedAt ? 'Last used' : 'Added'} {formatDate(lastUsedAt ?? createdAt)}
                     </AppText>
                 </>
             }

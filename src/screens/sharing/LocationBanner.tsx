@@ -9,7 +9,7 @@ import { useSharingStatus } from '@hooks/useSharingStatus';
 import { FLOATING_SHADOW, RADII } from '@util/theme';
 
 /** Shows the most important reason why positions are missing or out of date. */
-export default function LocationBanner(): ReactElement | null {
+export default function LocationBanner({ isCompact }: { isCompact: boolean }): ReactElement | null {
     const { farm } = useMe();
     const { problem } = useSharingStatus();
     const { requestAccess, openSettings } = useLocationAccess();
@@ -23,7 +23,12 @@ export default function LocationBanner(): ReactElement | null {
             : { label: 'Settings', onPress: () => openSettings(problem) };
 
     return (
-        <Banner {...LOCATION_PROBLEM_TEXTS[problem]} action={hasAction ? action : undefined} style={styles.banner} />
+        <Banner
+            {...LOCATION_PROBLEM_TEXTS[problem]}
+            action={hasAction ? action : undefined}
+            isCompact={isCompact}
+            style={styles.banner}
+        />
     );
 }
 

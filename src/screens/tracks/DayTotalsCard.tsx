@@ -63,7 +63,7 @@ export default function DayTotalsCard({ isCompact = false }: { isCompact?: boole
                     Not up to date. Some tracks may be missing.
                 </AppText>
             )}
-            <ScrollView style={{ maxHeight }}>
+            <ScrollView style={totals.length > 0 && { maxHeight }}>
                 {totals.length === 0 && <TrackListStatus loadState={loadState} mode={filter.mode} />}
                 {totals.map((total, index) => (
                     <MachineTotalRow

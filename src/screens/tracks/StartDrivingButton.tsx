@@ -9,16 +9,17 @@ import StartDrivingSheet from './StartDrivingSheet';
 
 interface StartDrivingButtonProps {
     variant?: ButtonVariant;
+    hasIcon?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
-export default function StartDrivingButton(buttonProps: StartDrivingButtonProps): ReactElement {
+export default function StartDrivingButton({ hasIcon = true, ...buttonProps }: StartDrivingButtonProps): ReactElement {
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     return (
         <>
             <Button
                 label='Start driving'
-                icon={MACHINE_KINDS.tractor.icon}
+                icon={hasIcon ? MACHINE_KINDS.tractor.icon : undefined}
                 onPress={() => setIsSheetOpen(true)}
                 {...buttonProps}
             />

@@ -3,9 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import MapMarker, { MARKER_Z_INDEXES } from '@components/map/MapMarker';
 import MarkerLabel, { MARKER_LABEL_HEIGHT } from '@components/map/MarkerLabel';
-import type { Coordinates } from '@util/geo';
+import { useOwnPosition } from '@hooks/useOwnPosition';
+import { type Coordinates, getDistanceM } from '@util/geo';
 import { FIXED_COLORS, RADII, SPACING } from '@util/theme';
 
+// A drive starts and ends at the user's own marker, whose caption would cover this one.
+const MIN_DISTANCE_FROM_USER_M = 20;
 const DOT_SIZE = 18;
 const WIDTH = 56;
 const HEIGHT = DOT_SIZE + SPACING.xs + MARKER_LABEL_HEIGHT;
@@ -16,7 +19,9 @@ interface TrackEndMarkerProps {
     position: Coordinates;
 }
 
-export default function TrackEndMarker({ label, position }: TrackEndMarkerProps): ReactElement {
+export default function TrackEndMarker({ label, position }: TrackEndMarkerProps): ReactElement | null {
+    const ownPosition = useOwnPosition();
+    if (ownPosition && getDistanceM(ownPosition, position) < MIN_DISTANCE_FROM_USER_M) return null;
     return (
         <MapMarker
             position={position}

@@ -35,6 +35,9 @@
 
 .preview-map .leaflet-image-layer {
     filter: var(--imagery-filter);
+    mask:
+        linear-gradient(transparent, #000 4% 96%, transparent) intersect,
+        linear-gradient(90deg, transparent, #000 6% 94%, transparent);
 }
 
 .preview-map path {
