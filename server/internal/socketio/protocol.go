@@ -85,7 +85,7 @@ func refuseConnection(conn *Conn, namespace string, refusal *RefusalError) error
 // readPackets runs the heartbeat and handles events in order until the connection ends.
 func (s *Server) readPackets(ctx context.Context, conn *Conn, session Session) error {
 	pongDeadline := s.options.PingInterval + s.options.PingTimeout
-	pingTimer := time.AfterFunc(s.options.PingInterval, func() { conn.Send(Frame(packetPing)) })
+	pingTimer := time.AfterFunc(s.getPingDelay(), func() { conn.Send(Frame(packetPing)) })
 	defer pingTimer.Stop()
 	pongTimer := time.AfterFunc(pongDeadline, conn.Close)
 	defer pongTimer.Stop()
@@ -97,7 +97,7 @@ func (s *Server) readPackets(ctx context.Context, conn *Conn, session Session) e
 		}
 		switch {
 		case received.packetType == packetPong:
-			pingTimer.Reset(s.options.PingInterval)
+			pingTimer.Reset(s.getPingDelay())
 			pongTimer.Reset(pongDeadline)
 		case received.packetType == packetEvent && received.namespace == defaultNamespace:
 			if err := dispatchEvent(ctx, conn, session, received.event); err != nil {
@@ -108,6 +108,14 @@ func (s *Server) readPackets(ctx context.Context, conn *Conn, session Session) e
 			return nil
 		}
 	}
+}
+
+// getPingDelay returns PingInterval, shortened to end on a time slot that other connections share. Waking the process
+// costs more than a ping does, so it wakes once per slot.
+func (s *Server) getPingDelay() time.Duration {
+	const slotsPerInterval = 50
+	interval := s.options.PingInterval
+	return time.Until(time.Now().Add(interval).Truncate(interval / slotsPerInterval))
 }
 
 func dispatchEvent(ctx context.Context, conn *Conn, session Session, event Event) error {
