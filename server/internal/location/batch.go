@@ -12,6 +12,7 @@ import (
 
 	"headland/internal/api"
 	"headland/internal/apperror"
+	"headland/internal/event"
 )
 
 const (
@@ -23,8 +24,18 @@ const (
 
 type pendingFix struct {
 	api.LocationFix
-	// eventLine is published if the fix is stored.
-	eventLine string
+	// connectionID names the socket that sent the fix, if any.
+	connectionID string
+}
+
+// encodeEventLine returns the event that is published if the fix is stored.
+func (f pendingFix) encodeEventLine() (string, error) {
+	audience := event.Audience{FarmID: f.FarmID, ExcludedConnectionID: f.connectionID}
+	changeEvent, err := event.New(audience, "location:changed", f.LocationFix)
+	if err != nil {
+		return "", err
+	}
+	return changeEvent.EncodeLine()
 }
 
 // batch holds the newest fix of each token. The result fields are valid once done is closed.

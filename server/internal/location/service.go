@@ -65,16 +65,7 @@ func (s *Service) SubmitFix(caller feature.Caller, connectionID string, update a
 		SpeedMps:   update.SpeedMps,
 		RecordedAt: s.Clock.CapTime(&update.RecordedAt),
 	}
-	audience := event.Audience{FarmID: caller.FarmID, ExcludedConnectionID: connectionID}
-	changeEvent, err := event.New(audience, "location:changed", fix)
-	if err != nil {
-		return Submission{}, err
-	}
-	eventLine, err := changeEvent.EncodeLine()
-	if err != nil {
-		return Submission{}, err
-	}
-	return s.writer.enqueueFix(caller.TokenID, pendingFix{LocationFix: fix, eventLine: eventLine}), nil
+	return s.writer.enqueueFix(caller.TokenID, pendingFix{LocationFix: fix, connectionID: connectionID}), nil
 }
 
 // ListFixes returns the latest fix of each member of the farm who is sharing.

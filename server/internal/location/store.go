@@ -52,6 +52,10 @@ func upsertFixes(ctx context.Context, db postgres.Querier, fixesByToken map[uuid
 	var timestamps []time.Time
 	var eventLines []string
 	for tokenID, fix := range fixesByToken {
+		eventLine, err := fix.encodeEventLine()
+		if err != nil {
+			return nil, err
+		}
 		tokenIDs = append(tokenIDs, tokenID)
 		userIDs = append(userIDs, fix.UserID)
 		farmIDs = append(farmIDs, fix.FarmID)
@@ -60,7 +64,7 @@ func upsertFixes(ctx context.Context, db postgres.Querier, fixesByToken map[uuid
 		accuracies = append(accuracies, fix.AccuracyM)
 		speeds = append(speeds, fix.SpeedMps)
 		timestamps = append(timestamps, fix.RecordedAt)
-		eventLines = append(eventLines, fix.eventLine)
+		eventLines = append(eventLines, eventLine)
 	}
 	var refusedTokenIDs []uuid.UUID
 	// The second column is not scanned. It exists because PostgreSQL evaluates "notified" only if it is referenced.
