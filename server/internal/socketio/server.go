@@ -72,7 +72,8 @@ func (s *Server) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 	// Counted before the upgrade, after which http.Server.Shutdown no longer waits for this handler.
 	s.connections.Add(1)
 	defer s.connections.Done()
-	socket, err := websocket.Accept(writer, request, &websocket.AcceptOptions{OriginPatterns: s.options.OriginPatterns})
+	acceptOptions := &websocket.AcceptOptions{OriginPatterns: s.options.OriginPatterns}
+	socket, err := websocket.Accept(smallBufferHijacker{writer}, request, acceptOptions)
 	if err != nil {
 		return // Accept has written the response.
 	}
