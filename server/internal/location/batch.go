@@ -16,9 +16,9 @@ import (
 )
 
 const (
-	// A transaction that notifies holds a cluster-wide lock through its commit. The pause between batches bounds how
+	// A transaction that notifies holds a cluster-wide lock through its commit. The time between batches bounds how
 	// often fixes take that lock, and spreads the cost of a statement over many fixes.
-	batchInterval = 50 * time.Millisecond
+	batchInterval = 60 * time.Millisecond
 	batchTimeout  = 5 * time.Second
 )
 
@@ -100,8 +100,9 @@ func (w *batchWriter) writeBatches(ctx context.Context) {
 	for {
 		select {
 		case <-w.batchOpened:
+			nextBatchTime := time.Now().Add(batchInterval)
 			w.writeOpenBatch(ctx)
-			time.Sleep(batchInterval)
+			time.Sleep(time.Until(nextBatchTime))
 		case <-ctx.Done():
 			if len(w.batchOpened) == 0 {
 				return

@@ -2,8 +2,8 @@ package realtime
 
 import (
 	"context"
-	"encoding/json"
 
+	"github.com/goccy/go-json"
 	"github.com/google/uuid"
 
 	"headland/internal/api"

@@ -2,10 +2,11 @@ package socketio
 
 import (
 	"bytes"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"strconv"
+
+	"github.com/goccy/go-json"
 )
 
 // packetType is the prefix of a frame: the Engine.IO type, followed for a message (4) by the Socket.IO type.

@@ -4,12 +4,12 @@ package socketio
 
 import (
 	"context"
-	"encoding/json"
 	"net/http"
 	"sync"
 	"time"
 
 	"github.com/coder/websocket"
+	"github.com/goccy/go-json"
 )
 
 // Session handles the events of one accepted connection. Its methods are never called concurrently.
