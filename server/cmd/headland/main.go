@@ -42,7 +42,9 @@ func runServer() error {
 		return err
 	}
 	defer instance.Close()
-	listener, err := net.Listen("tcp", cfg.HTTPAddress)
+	// TCP keep-alive probes would wake each phone's radio. The heartbeat and the HTTP timeouts end dead connections.
+	listenConfig := net.ListenConfig{KeepAlive: -1}
+	listener, err := listenConfig.Listen(ctx, "tcp", cfg.HTTPAddress)
 	if err != nil {
 		return fmt.Errorf("listen on HTTP_ADDR: %w", err)
 	}

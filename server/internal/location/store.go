@@ -38,7 +38,11 @@ const upsertFixesSQL = `
 		RETURNING user_id
 	), notified AS (
 		SELECT pg_notify($10, tag || ' ' || string_agg(event_line, ''))
-		FROM (SELECT event_line, (row_number() OVER () - 1) / $11 AS tag FROM accepted JOIN stored USING (user_id)) AS lines
+		FROM (
+			-- Adjacent fixes of one farm reach each of its sockets in one write.
+			SELECT event_line, (row_number() OVER (ORDER BY farm_id) - 1) / $11 AS tag
+			FROM accepted JOIN stored USING (user_id)
+		) AS lines
 		GROUP BY tag
 	)
 	SELECT ARRAY(SELECT token_id FROM submitted EXCEPT SELECT token_id FROM accepted), (SELECT count(*) FROM notified)`

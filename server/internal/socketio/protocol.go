@@ -12,7 +12,7 @@ import (
 	"github.com/coder/websocket"
 )
 
-func (s *Server) serveConnection(socket *websocket.Conn) {
+func (s *Server) serveConnection(socket *websocket.Conn, output *corkedWriter) {
 	ctx, cancel := context.WithCancel(s.shutdownCtx)
 	defer cancel()
 	context.AfterFunc(ctx, func() { _ = socket.CloseNow() })
@@ -23,7 +23,15 @@ func (s *Server) serveConnection(socket *websocket.Conn) {
 		}
 	}()
 
-	conn := &Conn{id: rand.Text(), socket: socket, cancel: cancel, maxQueuedBytes: s.options.MaxQueuedBytes, isWriting: true}
+	conn := &Conn{
+		id:             rand.Text(),
+		socket:         socket,
+		output:         output,
+		writePool:      &s.writePool,
+		cancel:         cancel,
+		maxQueuedBytes: s.options.MaxQueuedBytes,
+		isWriting:      true,
+	}
 	if err := s.runProtocol(ctx, conn); err != nil {
 		slog.DebugContext(ctx, "socket closed", "connectionId", conn.id, "error", err)
 	}
@@ -40,7 +48,7 @@ func (s *Server) runProtocol(ctx context.Context, conn *Conn) error {
 	if err := conn.writePacket(packetConnect, map[string]string{"sid": conn.id}); err != nil {
 		return err
 	}
-	go conn.writeQueue()
+	s.writePool.scheduleWrite(conn)
 	return s.readPackets(ctx, conn, session)
 }
 

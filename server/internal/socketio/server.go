@@ -55,6 +55,7 @@ type Server struct {
 	shutdownCtx   context.Context
 	startShutdown context.CancelFunc
 	connections   sync.WaitGroup
+	writePool     writePool
 }
 
 // NewServer returns a Server that passes each handshake to handleConnect.
@@ -73,12 +74,13 @@ func (s *Server) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 	s.connections.Add(1)
 	defer s.connections.Done()
 	acceptOptions := &websocket.AcceptOptions{OriginPatterns: s.options.OriginPatterns}
-	socket, err := websocket.Accept(smallBufferHijacker{writer}, request, acceptOptions)
+	output := &corkedWriter{}
+	socket, err := websocket.Accept(upgradeResponse{ResponseWriter: writer, output: output}, request, acceptOptions)
 	if err != nil {
 		return // Accept has written the response.
 	}
 	socket.SetReadLimit(s.options.MaxPayloadBytes)
-	s.connections.Go(func() { s.serveConnection(socket) })
+	s.connections.Go(func() { s.serveConnection(socket, output) })
 }
 
 // Close closes every WebSocket without a DISCONNECT packet, so that clients reconnect, and waits for their sessions.

@@ -6,20 +6,22 @@ import (
 	"net/http"
 )
 
-// A fix fits in a buffer of this size, and bufio passes larger frames through.
+// A fix fits in a buffer of this size, and bufio passes larger frames through. net/http's buffers have 4 KiB.
 const socketBufferBytes = 512
 
-// smallBufferHijacker replaces the two 4 KiB buffers that net/http would hand to each WebSocket for its lifetime.
-type smallBufferHijacker struct {
+// upgradeResponse gives the WebSocket small buffers and directs its frames through output.
+type upgradeResponse struct {
 	http.ResponseWriter
+	output *corkedWriter
 }
 
 // Hijack implements http.Hijacker. It loses no input, because a client sends no frame before the upgrade's response.
-func (h smallBufferHijacker) Hijack() (net.Conn, *bufio.ReadWriter, error) {
-	conn, _, err := http.NewResponseController(h.ResponseWriter).Hijack()
+func (r upgradeResponse) Hijack() (net.Conn, *bufio.ReadWriter, error) {
+	conn, _, err := http.NewResponseController(r.ResponseWriter).Hijack()
 	if err != nil {
 		return nil, nil, err
 	}
-	reader, writer := bufio.NewReaderSize(conn, socketBufferBytes), bufio.NewWriterSize(conn, socketBufferBytes)
+	r.output.destination = conn
+	reader, writer := bufio.NewReaderSize(conn, socketBufferBytes), bufio.NewWriterSize(r.output, socketBufferBytes)
 	return conn, bufio.NewReadWriter(reader, writer), nil
 }
