@@ -50,7 +50,6 @@ const styles = StyleSheet.create({
         padding: SPACING.m,
         borderRadius: RADII.control,
     },
-    // A button that would leave the texts less than this width moves below them.
-    texts: { flexGrow: 1, flexBasis: 144 },
+    texts: { flexGrow: 1, flexBasis: SIZES.textBesideButton },
     action: { minHeight: SIZES.touchTarget },
 });

@@ -32,7 +32,6 @@ const TOAST_CONFIG: ToastConfig = {
 /** Shows the notices that services and screens raise. */
 export default function NoticeHost(): ReactElement {
     const { notices } = useServices();
-    const insets = useSafeAreaInsets();
     const [[currentNotice], setPendingNotices] = useState<Notice[]>([]);
 
     useEffect(
@@ -50,7 +49,7 @@ export default function NoticeHost(): ReactElement {
         Toast.hide();
     });
 
-    return <Toast type='notice' config={TOAST_CONFIG} topOffset={insets.top + SPACING.s} />;
+    return <Toast type='notice' config={TOAST_CONFIG} topOffset={SPACING.s} />;
 }
 
 function showToast(notice: Notice, onHide: () => void): void {
@@ -60,6 +59,7 @@ function showToast(notice: Notice, onHide: () => void): void {
 
 function NoticeCard({ notice: { kind, title, text, action } }: { notice: Notice }): ReactElement {
     const colors = useColors();
+    const insets = useSafeAreaInsets();
 
     function handleActionPress(): void {
         Toast.hide();
@@ -67,7 +67,7 @@ function NoticeCard({ notice: { kind, title, text, action } }: { notice: Notice 
     }
 
     return (
-        <FloatingCard role='alert' style={[styles.card, { borderColor: colors.border }]}>
+        <FloatingCard role='alert' style={[styles.card, { marginTop: insets.top, borderColor: colors.border }]}>
             <IconTile {...APPEARANCES[kind]} />
             <View style={styles.texts}>
                 <AppText weight='semibold' numberOfLines={3}>
@@ -89,7 +89,14 @@ function NoticeCard({ notice: { kind, title, text, action } }: { notice: Notice 
 }
 
 const styles = StyleSheet.create({
-    card: { width: '94%', flexDirection: 'row', alignItems: 'center', borderWidth: 1 },
-    texts: { flex: 1 },
+    card: {
+        width: '94%',
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        borderWidth: 1,
+    },
+    texts: { flexGrow: 1, flexBasis: SIZES.textBesideButton },
     action: { minHeight: SIZES.touchTarget },
 });

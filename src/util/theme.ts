@@ -81,7 +81,12 @@ export const SPACING = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 };
 
 export const RADII = { tile: 12, control: 14, card: 20, sheet: 24, pill: 999 };
 
-export const SIZES = { touchTarget: 48, control: 52 };
+export const SIZES = {
+    touchTarget: 48,
+    control: 52,
+    /** A button that would leave its text less than this width moves below it. */
+    textBesideButton: 144,
+};
 
 export const FLOATING_SHADOW = '0 2px 12px rgba(0, 0, 0, 0.2)';
 
