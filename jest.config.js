@@ -2,6 +2,9 @@ const expoPreset = require('jest-expo/jest-preset');
 
 const { compilerOptions } = require('./tsconfig.json');
 
+// In UTC, no test could tell the local day from the UTC day or cross a daylight saving change.
+process.env.TZ = 'Europe/Berlin';
+
 const moduleNameMapper = Object.fromEntries(
     Object.entries(compilerOptions.paths).map(([alias, [target]]) => [
         `^${alias.replace('*', '(.*)')}$`,

@@ -1,10 +1,10 @@
 /** `npm run dev`: starts the server, fills the demo farm, keeps its teammates moving and serves the app. */
 import { type ChildProcess, spawn } from 'node:child_process';
-import { networkInterfaces } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 
 import getPort from 'get-port';
+import { lanNetwork } from 'lan-network';
 
 import { openDemoFarm } from '../demo/demoFarm';
 import { SIMULATION_STEP_MS, startTeamSimulation } from '../demo/teamSimulation';
@@ -12,13 +12,6 @@ import { startDevServer } from './devServer';
 
 const { phone: isForPhone } = parseArgs({ options: { phone: { type: 'boolean' } } }).values;
 const shutdown = new AbortController();
-
-function findLanAddress(): string {
-    const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
-    const lanAddress = addresses.find(({ family, internal }) => family === 'IPv4' && !internal);
-    if (!lanAddress) throw new Error('This computer has no network address that a phone could reach');
-    return lanAddress.address;
-}
 
 function startMetro(serverUrl: string, port: number): ChildProcess {
     const projectArguments = isForPhone ? ['dev/phone', '--dev-client'] : ['dev/preview', '--web', '--localhost'];
@@ -41,7 +34,7 @@ async function simulateTeam(serverUrl: string): Promise<void> {
 }
 
 async function runDevelopment(): Promise<void> {
-    const serverHost = isForPhone ? findLanAddress() : 'localhost';
+    const serverHost = isForPhone ? (await lanNetwork({ noDhcp: true })).address : 'localhost';
     const serverPort = await getPort({ port: 8080 });
     const metroPort = await getPort({ port: 8081 });
     const server = await startDevServer([

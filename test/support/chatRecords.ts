@@ -1,6 +1,6 @@
 import type { Conversation, Message } from '@api/schema';
 
-export const TOM = { userId: 'tom', displayName: 'Tom Keller', colour: '#C2410C' };
+const TOM = { userId: 'tom', displayName: 'Tom Keller', colour: '#C2410C' };
 
 /** Returns a text message from Tom in the farm chat. */
 export function buildMessage(seq: number, overrides: Partial<Message> = {}): Message {

@@ -10,7 +10,7 @@ import { ADMIN, renderApp } from './renderApp';
 
 const CREATED_AT = '2026-08-01T08:00:00Z';
 
-export function createMember(userId: string, displayName: string, sharingOn = true): Member {
+function createMember(userId: string, displayName: string, sharingOn = true): Member {
     return { userId, displayName, sharingOn, colour: '#C2410C', role: 'member', joinedAt: CREATED_AT };
 }
 

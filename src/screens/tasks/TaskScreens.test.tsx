@@ -2,15 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Task } from '@api/schema';
 import { UNDO_PERIOD_MS } from '@services/tasks/taskActions';
+import { pressButton } from '@test/support/pressButton';
 import { ADMIN, renderApp } from '@test/support/renderApp';
 import { buildTask } from '@test/support/tasks';
 
 const TOM = { ...buildTask().assignee, role: 'member', sharingOn: false, joinedAt: '2026-08-01T08:00:00Z' };
-
-async function pressButton(name: string | RegExp) {
-    const button = await screen.findByRole('button', { name });
-    await act(async () => void fireEvent.press(button));
-}
 
 async function openTaskList(tasks: Task[], me = ADMIN) {
     const listTasks = ({ url }: Request) => ({ items: url.includes('filter=done') ? [] : tasks, nextCursor: null });

@@ -64,6 +64,14 @@ test.each([
     expect(screen.queryAllByRole('button', { name: 'End session' })).toHaveLength(expectedCount);
 });
 
+test("a driver's member sheet names the machine", async () => {
+    const { map } = await renderFarm(WORKER, [{ ...ACTIVE_SESSION, driverId: WORKER.user.id }]);
+
+    await act(async () => map.selectItem({ kind: 'member', id: WORKER.user.id }));
+
+    expect(screen.getByRole('button', { name: /Driving Lexion/ })).toBeOnTheScreen();
+});
+
 test('Start says that it turns sharing on, and does', async () => {
     const { location } = await renderFarm(WORKER, []);
     await pressText('Start driving');

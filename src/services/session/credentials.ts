@@ -18,8 +18,8 @@ export interface Credentials {
     updateTokens(changes: Partial<CredentialsState>): Promise<void>;
 }
 
-export const CREDENTIALS_KEY = 'credentials';
-export const INSTALLATION_KEY = 'installation';
+const CREDENTIALS_KEY = 'credentials';
+const INSTALLATION_KEY = 'installation';
 
 export function createCredentials({ storage, secrets }: Pick<AppPlatform, 'storage' | 'secrets'>): Credentials {
     const store = createStore<CredentialsState>(() => ({ token: null, tokensToRevoke: [] }));
