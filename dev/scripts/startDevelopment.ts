@@ -15,14 +15,17 @@ const shutdown = new AbortController();
 
 function startMetro(serverUrl: string, port: number): ChildProcess {
     const projectArguments = isForPhone ? ['dev/phone', '--dev-client'] : ['dev/preview', '--web', '--localhost'];
-    return spawn(
+    const metro = spawn(
         process.execPath,
         [require.resolve('expo/bin/cli'), 'start', ...projectArguments, '--port', `${port}`],
         {
             env: { ...process.env, EXPO_PUBLIC_SERVER_URL: serverUrl, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-            stdio: 'inherit',
+            // On a terminal, Expo prints a QR code, which is of no use for the browser preview.
+            stdio: ['inherit', isForPhone ? 'inherit' : 'pipe', 'inherit'],
         },
     );
+    metro.stdout?.pipe(process.stdout);
+    return metro;
 }
 
 async function simulateTeam(serverUrl: string): Promise<void> {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Image } from 'expo-image';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,8 +11,6 @@ import { useIsDarkTheme } from '@hooks/useColors';
 import { useFocusedInputScroll } from '@hooks/useFocusedInputScroll';
 import { DARK_COLORS, LIGHT_COLORS, SPACING } from '@util/theme';
 
-/** The height that the form needs. The picture takes the rest, within its limits. */
-const FORM_HEIGHT = 490;
 const LIGHT_HERO = { image: lightHeroImage, skyColor: LIGHT_COLORS.primarySoft };
 const DARK_HERO = { image: darkHeroImage, skyColor: DARK_COLORS.infoSoft };
 
@@ -21,7 +19,6 @@ export default function HeroLayout({ children }: { children: ReactNode }): React
     const insets = useSafeAreaInsets();
     const { image, skyColor } = useIsDarkTheme() ? DARK_HERO : LIGHT_HERO;
     const scrollProps = useFocusedInputScroll();
-    const heroHeight = useWindowDimensions().height - insets.top - insets.bottom - FORM_HEIGHT;
     return (
         <Screen isFullBleed>
             <View style={{ height: insets.top, backgroundColor: skyColor }} />
@@ -31,7 +28,7 @@ export default function HeroLayout({ children }: { children: ReactNode }): React
                 bounces={false}
                 contentContainerStyle={styles.content}
             >
-                <Image source={image} accessibilityLabel='' style={[styles.hero, { height: heroHeight }]} />
+                <Image source={image} accessibilityLabel='' style={styles.hero} />
                 <View style={styles.form}>{children}</View>
             </ScrollView>
         </Screen>
@@ -40,6 +37,6 @@ export default function HeroLayout({ children }: { children: ReactNode }): React
 
 const styles = StyleSheet.create({
     content: { flexGrow: 1 },
-    hero: { minHeight: 168, maxHeight: 340 },
-    form: { flexGrow: 1, gap: SPACING.l, padding: SPACING.xl, paddingBottom: SPACING.m },
+    hero: { flexGrow: 1, minHeight: 168, maxHeight: 380 },
+    form: { gap: SPACING.l, padding: SPACING.xl, paddingBottom: SPACING.m },
 });
