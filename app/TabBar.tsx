@@ -6,6 +6,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import SharingNotice from '@components/SharingNotice';
 import TabButton, { type TabAppearance } from '@components/TabButton';
 import { useColors } from '@hooks/useColors';
+import { useFriendRequestCount } from '@hooks/useFriends';
 import { useMyUnfinishedTaskCount } from '@hooks/useMyUnfinishedTaskCount';
 import { useUnreadMessageCount } from '@hooks/useUnreadMessageCount';
 import { useUnsentCounts } from '@hooks/useUnsentCounts';
@@ -21,7 +22,7 @@ const TAB_APPEARANCES: Record<TabName, TabAppearance> = {
         label: 'More',
         icon: 'ellipsis-horizontal-circle-outline',
         selectedIcon: 'ellipsis-horizontal-circle',
-        badgeLabel: 'not sent',
+        badgeLabel: 'to review',
     },
 };
 
@@ -31,7 +32,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
     const badgeCounts: Record<string, number> = {
         ChatTab: useUnreadMessageCount(),
         TasksTab: useMyUnfinishedTaskCount(),
-        MoreTab: useUnsentCounts().failedCount,
+        MoreTab: useUnsentCounts().failedCount + useFriendRequestCount(),
     };
     const selectedRoute = state.routes[state.index];
     const showsTabs = (selectedRoute?.state?.routes.length ?? 1) === 1;

@@ -75,3 +75,11 @@ test('notification permission is requested at the first visit to Tasks', async (
 
     expect(state.permissionRequestCount).toBe(1);
 });
+
+test('the More tab counts a friend request that waits for the user', async () => {
+    const request = { id: 'request', farmId: 'neighbor', providerUserId: 'anna', status: 'pending' };
+
+    await renderApp({ routes: { 'GET /friendships': () => ({ items: [request] }) } });
+
+    expect(await screen.findByRole('tab', { name: 'More, 1 to review' })).toBeOnTheScreen();
+});

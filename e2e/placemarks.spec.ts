@@ -6,6 +6,7 @@ import { createPlacemark } from '@dev/placemarks';
 import { createTeam } from '@test/support/accounts';
 
 import { getButton, getText, openTab, setDeviceState, test } from './support/fixtures';
+import { getMemberMarker } from './support/map';
 import { chooseDemoPhotos } from './support/photos';
 import { getPlacemarkRow, openNewPlacemark, openPlacemark } from './support/placemarks';
 
@@ -87,4 +88,16 @@ test('dragging the map moves a placemark', async ({ openPhone }) => {
     await getButton(page, 'Save placemark').click();
 
     await expect.poll(async () => (await fetchPlacemarks(tom))[0]?.lat).toBeGreaterThan(lat + 0.0001);
+});
+
+test("a placemark added from the user's own marker is confirmed on the map", async ({ openPhone }) => {
+    const page = await openPhone((await createTeam()).tom);
+    await getMemberMarker(page, 'You').click();
+    await getButton(page, 'Add a placemark here').click();
+    await expect(getText(page, 'My position')).toBeVisible();
+
+    await getButton(page, 'Save placemark').click();
+
+    await expect(getText(page, 'Placemark saved')).toBeVisible();
+    await expect(getButton(page, 'Start driving')).toBeVisible();
 });

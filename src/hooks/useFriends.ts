@@ -25,6 +25,13 @@ export function useFriends(): Person[] {
     );
 }
 
+/** Counts the requests that wait for the user's answer. */
+export function useFriendRequestCount(): number {
+    const { user } = useMe();
+    return useFriendships().filter(({ status, providerUserId }) => status === 'pending' && providerUserId === user.id)
+        .length;
+}
+
 function compareFriendships(left: Friendship, right: Friendship): number {
     return (
         left.provider.displayName.localeCompare(right.provider.displayName) ||

@@ -46,15 +46,18 @@ export function TeammateActions({ person, canFollow }: { person: Person; canFoll
 }
 
 export function OwnActions(): ReactElement {
+    const { map } = useServices();
     const navigation = useNavigation();
+
+    function addPlacemark(): void {
+        map.clearSelection();
+        // The user's own marker will cover the new pin.
+        navigation.navigate('PlacemarkEditor', { announcesSave: true });
+    }
+
     return (
         <View style={styles.actions}>
-            <Button
-                label='Add a placemark here'
-                icon='location'
-                onPress={() => navigation.navigate('PlacemarkEditor', {})}
-                style={styles.fullWidth}
-            />
+            <Button label='Add a placemark here' icon='location' onPress={addPlacemark} style={styles.fullWidth} />
         </View>
     );
 }

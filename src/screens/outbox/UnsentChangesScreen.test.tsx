@@ -72,5 +72,5 @@ test('the More tab counts a refused change', async () => {
 
     await pressButton('Back');
 
-    expect(await screen.findByRole('tab', { name: /More.*1 not sent/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('tab', { name: /More.*1 to review/ })).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import Pill from '@components/Pill';
-import { useFriendships } from '@hooks/useFriends';
+import { useFriendRequestCount, useFriendships } from '@hooks/useFriends';
 import { useMachines } from '@hooks/useMachines';
 import { useMe } from '@hooks/useMe';
 import { useMembers } from '@hooks/useTeam';
@@ -14,13 +14,11 @@ import MenuRow from './MenuRow';
 /** The rows of More that lead to the farm's members, machines and friends. */
 export default function FarmMenu(): ReactElement {
     const navigation = useNavigation();
-    const { user, farm } = useMe();
+    const { farm } = useMe();
     const memberCount = useMembers().length;
     const machineCount = useMachines().filter((machine) => !machine.archived).length;
     const friendships = useFriendships();
-    const requestCount = friendships.filter(
-        ({ status, provider }) => status === 'pending' && provider.userId === user.id,
-    ).length;
+    const requestCount = useFriendRequestCount();
 
     return (
         <>

@@ -35,10 +35,11 @@ type PlacemarkEditorParams = {
     /** A position that the user chose on a map. The position picker returns its result by changing this. */
     position?: Coordinates;
     restoresDraft?: boolean;
+    announcesSave?: boolean;
 };
 
 export default function PlacemarkEditorScreen({ route }: StaticScreenProps<PlacemarkEditorParams>): ReactElement {
-    const { placemarkId, position: chosenPosition, restoresDraft = false } = route.params;
+    const { placemarkId, position: chosenPosition, restoresDraft = false, announcesSave } = route.params;
     const { notices, placemarks, platform } = useServices();
     const navigation = useNavigation();
     const me = useMe();
@@ -73,6 +74,7 @@ export default function PlacemarkEditorScreen({ route }: StaticScreenProps<Place
         form.handleSubmit(async (validValues) => {
             await draft.submitDraft(validValues);
             platform.device.playHapticFeedback();
+            if (announcesSave) notices.showNotice({ kind: 'success', title: 'Placemark saved' });
             navigation.goBack();
         }, announceErrors),
     );
