@@ -28,7 +28,7 @@ interface SimulatedWorker {
 
 const DRIVER_PLANS: DriverPlan[] = [
     { person: 'tom', machineKey: 'combine', drive: DEMO_DRIVES.harvest, initialDistanceM: 4200 },
-    { person: 'maria', machineKey: 'firstTractor', drive: DEMO_DRIVES.haulage, initialDistanceM: 3560 },
+    { person: 'maria', machineKey: 'firstTractor', drive: DEMO_DRIVES.haulage, initialDistanceM: 3900 },
 ];
 
 function createDrivingWorker(demoFarm: DemoFarm, plan: DriverPlan): SimulatedWorker {
