@@ -360,6 +360,18 @@ paths:
           description: The changed chunks.
           content: { application/json: { schema: { $ref: '#/components/schemas/TrackLineUpdate' } } }
         default: { $ref: '#/components/responses/Error' }
+  /track-sessions/{id}/distance:
+    get:
+      operationId: getTrackDistance
+      summary: Returns the distance that the session had covered at the time `at`, such as the viewer's midnight.
+      parameters:
+        - { $ref: '#/components/parameters/Id' }
+        - { name: at, in: query, required: true, schema: { type: string, format: date-time } }
+      responses:
+        '200':
+          description: The distance up to the last point that was recorded until then.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TrackDistance' } } }
+        default: { $ref: '#/components/responses/Error' }
   /farms/{farmId}/track-sessions:
     get:
       operationId: listTrackSessions
@@ -990,6 +1002,11 @@ components:
         distanceM: { type: number, format: double, description: 'Computed from all points, not from the simplified line.' }
         state: { $ref: '#/components/schemas/TrackSessionState' }
         revision: { type: integer, description: Starts at 0 and increases with each change. }
+    TrackDistance:
+      type: object
+      required: [distanceM]
+      properties:
+        distanceM: { type: number, format: double }
     TrackSessionList:
       type: object
       required: [items, nextCursor]

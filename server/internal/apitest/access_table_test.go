@@ -65,6 +65,7 @@ var expectedAccess = map[string]access{
 	"createTrackSession": nobody,
 	"getTrackSession":    nobody,
 	"getTrackLine":       nobody,
+	"getTrackDistance":   nobody,
 	"appendTrackPoints":  nobody,
 	"stopTrackSession":   nobody,
 	"listTrackSessions":  nobody,

@@ -110,6 +110,9 @@ var catalog = map[string]func(s scenario) call{
 		driver.SetSharing(true)
 		return call{parameters: newIDParameters(decodeID(driver.Post("/track-sessions", session))), body: JSON{"endedAt": s.server.Now()}}
 	},
+	"getTrackDistance": func(s scenario) call {
+		return call{parameters: JSON{"id": s.createSessionWithPoints(300), "at": s.server.Now().Format(time.RFC3339)}}
+	},
 	"listTrackSessions": func(s scenario) call {
 		now := s.server.Now()
 		return call{parameters: JSON{"from": now.Add(-12 * time.Hour).Format(time.RFC3339), "to": now.Format(time.RFC3339)}}

@@ -41,6 +41,13 @@ func (h handler) GetTrackLine(
 	return api.GetTrackLine200JSONResponse(update), err
 }
 
+func (h handler) GetTrackDistance(
+	ctx context.Context, request api.GetTrackDistanceRequestObject,
+) (api.GetTrackDistanceResponseObject, error) {
+	distanceM, err := h.Track.GetDistanceAt(ctx, getCaller(ctx), request.ID, request.Params.At)
+	return api.GetTrackDistance200JSONResponse{DistanceM: distanceM}, err
+}
+
 func (h handler) ListTrackSessions(
 	ctx context.Context, request api.ListTrackSessionsRequestObject,
 ) (api.ListTrackSessionsResponseObject, error) {

@@ -10,6 +10,9 @@ import (
 	"headland/internal/postgres"
 )
 
+const selectPoints = `
+	SELECT seq, lat, lng, floor(extract(epoch FROM recorded_at) * 1000)::bigint AS recorded_at_ms FROM track_points`
+
 // insertedPoints summarizes the new points of a batch. Both fields are nil if there were none.
 type insertedPoints struct {
 	FirstSeq    *int
@@ -57,12 +60,24 @@ func getPrecedingSeq(ctx context.Context, db postgres.Querier, sessionID uuid.UU
 }
 
 func listPointsFrom(ctx context.Context, db postgres.Querier, sessionID uuid.UUID, firstSeq int) ([]point, error) {
-	return postgres.QueryRecords[point](ctx, db, `
-		SELECT seq, lat, lng, floor(extract(epoch FROM recorded_at) * 1000)::bigint AS recorded_at_ms
-		FROM track_points
-		WHERE session_id = $1 AND seq >= $2
-		ORDER BY seq`,
+	return postgres.QueryRecords[point](ctx, db, selectPoints+` WHERE session_id = $1 AND seq >= $2 ORDER BY seq`,
 		sessionID, firstSeq)
+}
+
+func listChunkPointsUntil(
+	ctx context.Context, db postgres.Querier, sessionID uuid.UUID, index int, cutoff time.Time,
+) ([]point, error) {
+	return postgres.QueryRecords[point](ctx, db,
+		selectPoints+` WHERE session_id = $1 AND seq >= $2 AND seq < $3 AND recorded_at <= $4 ORDER BY seq`,
+		sessionID, index*chunkSize, (index+1)*chunkSize, cutoff)
+}
+
+// findChunkIndexAt returns the index that follows the last chunk that ends by cutoff, or 0.
+func findChunkIndexAt(ctx context.Context, db postgres.Querier, sessionID uuid.UUID, cutoff time.Time) (int, error) {
+	return postgres.QueryValue[int](ctx, db, `
+		SELECT coalesce(max(index) + 1, 0) FROM track_chunks
+		WHERE session_id = $1 AND (accumulator #>> '{candidate,recordedAtMs}')::bigint <= $2`,
+		sessionID, cutoff.UnixMilli())
 }
 
 // getAccumulatorBefore returns the state of the distance function at the start of the chunk with the given index.

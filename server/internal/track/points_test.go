@@ -141,3 +141,22 @@ func TestExtremeValidPointsAreAccepted(t *testing.T) {
 
 	assert.InDelta(t, 180*metresPerDegreeNorth, session.DistanceM, 1)
 }
+
+func TestDistanceAtTimeCountsPointsUntilThen(t *testing.T) {
+	t.Parallel()
+	d := startDrive(t)
+	points := d.newStraightPoints(600)
+	d.uploadPoints(points)
+
+	for cutoff, expectedDistanceM := range map[time.Time]float64{
+		d.StartedAt.Add(-time.Hour): 0,
+		points[100].RecordedAt:      1000,
+		points[249].RecordedAt:      2490,
+		points[250].RecordedAt:      2500,
+		d.StartedAt.Add(time.Hour):  5990,
+	} {
+		response := d.farm.Owner.Get(d.path + "/distance?at=" + cutoff.UTC().Format(time.RFC3339Nano))
+
+		assert.InDelta(t, expectedDistanceM, DecodeBody[api.TrackDistance](response).DistanceM, 0.01, cutoff)
+	}
+}

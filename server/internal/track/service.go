@@ -52,6 +52,26 @@ func (s *Service) GetLine(
 	return getLineUpdate(ctx, s.Pool, session, sinceRevision)
 }
 
+// GetDistanceAt returns the distance in metres that a session had covered at cutoff.
+func (s *Service) GetDistanceAt(ctx context.Context, caller feature.Caller, id uuid.UUID, cutoff time.Time) (float64, error) {
+	if _, err := s.GetSession(ctx, caller, id); err != nil {
+		return 0, err
+	}
+	index, err := findChunkIndexAt(ctx, s.Pool, id, cutoff)
+	if err != nil {
+		return 0, err
+	}
+	state, err := getAccumulatorBefore(ctx, s.Pool, id, index)
+	if err != nil {
+		return 0, err
+	}
+	points, err := listChunkPointsUntil(ctx, s.Pool, id, index, cutoff)
+	for _, next := range points {
+		state.addPoint(&next)
+	}
+	return state.getTotalDistanceM(), err
+}
+
 // ListSessions returns one page of the farm's sessions that overlap the interval, earliest first.
 func (s *Service) ListSessions(
 	ctx context.Context, caller feature.Caller, farmID uuid.UUID, params api.ListTrackSessionsParams,

@@ -8,7 +8,7 @@ import FloatingCard from '@components/FloatingCard';
 import { useLoadState } from '@hooks/useCollection';
 import { useNowMs } from '@hooks/useNowMs';
 import { useServices } from '@hooks/useServices';
-import { type LocalTrackSession, useFilterPredicate, useTrackFilter, useTrackSessions } from '@hooks/useTracks';
+import { type LocalTrackSession, useTrackFilter } from '@hooks/useTracks';
 import { getMachineTotals, type MachineTotal } from '@services/tracks/trackFilter';
 import { formatCount } from '@util/text';
 import { SPACING } from '@util/theme';
@@ -19,6 +19,7 @@ import MachineTotalRow from './MachineTotalRow';
 import MachineTracksSheet from './MachineTracksSheet';
 import StartDrivingButton from './StartDrivingButton';
 import TrackListStatus from './TrackListStatus';
+import { useDaySessions } from './useDaySessions';
 import { useShowTrack } from './useShowTrack';
 
 // The compact height cuts the second row, which shows that the list scrolls.
@@ -30,7 +31,7 @@ export default function DayTotalsCard({ isCompact = false }: { isCompact?: boole
     const filter = useTrackFilter();
     const nowMs = useNowMs(millisecondsInMinute);
     const loadState = useLoadState(filter.mode === 'date' ? tracks.dateSessions : tracks.currentSessions);
-    const sessions = useTrackSessions().filter(useFilterPredicate());
+    const sessions = useDaySessions();
     const showTrack = useShowTrack();
     const maxHeight = MAX_LIST_HEIGHTS[isCompact ? 'compact' : 'expanded'];
     const [openMachineId, setOpenMachineId] = useState<string | null>(null);

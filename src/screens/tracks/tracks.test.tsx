@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Machine, Me, TrackSession } from '@api/schema';
+import type { FakeRoutes } from '@test/fakes/network';
 import { ADMIN, renderApp } from '@test/support/renderApp';
 
 const WORKER: Me = { ...ADMIN, membership: { ...ADMIN.membership!, role: 'member' } };
@@ -25,8 +26,9 @@ const ACTIVE_SESSION: TrackSession = {
     revision: 0,
 };
 
-function renderFarm(me: Me, sessions: TrackSession[]) {
+function renderFarm(me: Me, sessions: TrackSession[], extraRoutes: FakeRoutes = {}) {
     const routes = {
+        ...extraRoutes,
         'GET /farms/farm/members': () => ({ items: [{ ...me.user, ...me.membership }] }),
         'GET /farms/farm/machines': () => ({ items: [COMBINE] }),
         'GET /farms/farm/track-sessions': () => ({ items: sessions }),
@@ -70,6 +72,32 @@ test("a driver's member sheet names the machine", async () => {
     await act(async () => map.selectItem({ kind: 'member', id: WORKER.user.id }));
 
     expect(screen.getByRole('button', { name: /Driving Lexion/ })).toBeOnTheScreen();
+});
+
+describe("today's total of a session over midnight", () => {
+    async function renderTotals(extraRoutes: FakeRoutes) {
+        jest.setSystemTime(new Date(2026, 7, 11, 8));
+        const startedAt = new Date(2026, 7, 10, 21).toISOString();
+        const endedAt = new Date(2026, 7, 11, 1).toISOString();
+        const { tracks } = await renderFarm(
+            WORKER,
+            [{ ...ACTIVE_SESSION, state: 'ended', startedAt, endedAt }],
+            extraRoutes,
+        );
+        await act(async () => tracks.setTracksShown(true));
+    }
+
+    test('leaves out the distance before midnight', async () => {
+        await renderTotals({ 'GET /track-sessions/session/distance': () => ({ distanceM: 2000 }) });
+
+        expect(await screen.findByText('1 track · 10.48 km')).toBeOnTheScreen();
+    });
+
+    test('is estimated from the time after midnight while the server is unreachable', async () => {
+        await renderTotals({});
+
+        expect(await screen.findByText('1 track · 3.12 km')).toBeOnTheScreen();
+    });
 });
 
 test('Start says that it turns sharing on, and does', async () => {

@@ -27,6 +27,8 @@ export interface TrackService extends LineSynchronizer {
     getSession(id: string): TrackSession | undefined;
     /** Stores a session from a reply or a socket event. */
     putSession(session: TrackSession): void;
+    /** Returns the distance that a session had covered at timestamp. It needs a connection. */
+    fetchDistanceAt(id: string, timestamp: string): Promise<number>;
     /** Ends a session that another phone is recording. It needs a connection. */
     endSession(id: string): Promise<void>;
 }
@@ -96,6 +98,10 @@ export function createTrackService(core: CoreServices): TrackService {
             if (filter.mode !== 'date') return;
             dateSessions.store.setState(dateSessions.store.getInitialState());
             void sync.refreshCollection('trackSessions');
+        },
+        async fetchDistanceAt(id, timestamp) {
+            const params = { path: { id }, query: { at: timestamp } };
+            return (await readResponse(api.GET('/track-sessions/{id}/distance', { params }))).distanceM;
         },
         async endSession(id) {
             const request = { params: { path: { id } }, body: { endedAt: clock.getTimestamp() } };
