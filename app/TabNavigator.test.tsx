@@ -7,12 +7,10 @@ import App from './App';
 /** Replaces a screen with a header that shows its route. */
 function mockCreateScreenModule() {
     const StackHeader = jest.requireActual('@components/StackHeader').default;
-    return {
-        __esModule: true,
-        default: ({ route }: { route: { name: string; params?: object } }) => (
-            <StackHeader title={[route.name, ...Object.values(route.params ?? {})].join(' ')} />
-        ),
-    };
+    function RouteScreen({ route }: { route: { name: string; params?: object } }) {
+        return <StackHeader title={[route.name, ...Object.values(route.params ?? {})].join(' ')} />;
+    }
+    return { __esModule: true, default: RouteScreen };
 }
 
 jest.mock('@screens/tasks/TaskDetailScreen', () => mockCreateScreenModule());
