@@ -46,7 +46,7 @@ test('tracks of a date', async ({ openPhone }) => {
     const page = await openPhone((await createDemoFarm()).anna);
     await getButton(page, 'Show tracks').click();
     await pickDate(page, 1);
-    await captureWithText(page, 'Tom Keller', 'tracks-yesterday');
+    await captureWithText(page, 'tracks ·', 'tracks-yesterday');
 
     await pickDate(page, 5);
     await captureWithText(page, 'No tracks on this day', 'tracks-empty-date');
