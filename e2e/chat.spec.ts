@@ -6,14 +6,10 @@ import { createTeam, createUser } from '@test/support/accounts';
 import { postNumberedMessages } from '@test/support/chat';
 import { shareFix } from '@test/support/fixes';
 
+import { openMoreItem } from './support/account';
 import { getMessage, openChat, scrollToOldestMessage, sendMessage } from './support/chat';
 import { getButton, getText, openTab, setDeviceState, test } from './support/fixtures';
 import { getMemberMarker } from './support/map';
-
-async function openFriends(page: Page) {
-    await openTab(page, 'More');
-    await getButton(page, /^Friends/).click();
-}
 
 async function startDirectChat(page: Page, displayName: string) {
     await openTab(page, 'Chat');
@@ -35,11 +31,11 @@ test('acceptance check 10: a friend chats with the admin and sees a shared place
         await getButton(friendPage, /service provider/).click();
         const friendCode = await getText(friendPage, /^[A-Z2-9]{4} [A-Z2-9]{4}$/).innerText();
         await getButton(friendPage, 'Open Headland').click();
-        await openFriends(adminPage);
+        await openMoreItem(adminPage, 'Friends');
         await getButton(adminPage, 'Add a friend').click();
         await adminPage.getByRole('textbox', { name: 'Friend code' }).fill(friendCode);
         await getButton(adminPage, 'Send request').click();
-        await openFriends(friendPage);
+        await openMoreItem(friendPage, 'Friends');
         await getButton(friendPage, 'Accept North Field').click();
         for (const page of [adminPage, friendPage]) await getButton(page, 'Back').click();
     });

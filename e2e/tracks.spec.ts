@@ -4,8 +4,9 @@ import { moveNorth } from '@dev/simulatedRoute';
 import { createTeam } from '@test/support/accounts';
 import { createTeamWithTractor } from '@test/support/machines';
 
+import { openMoreItem } from './support/account';
 import { driveRoute, pressStart, pressStop } from './support/driving';
-import { getButton, getText, openTab, test } from './support/fixtures';
+import { getButton, getText, test } from './support/fixtures';
 
 const ORIGIN = { lat: 52.414, lng: 0.266 };
 
@@ -44,8 +45,7 @@ test('acceptance check 6: a second driver sees "Machine already in use"', async 
 test('an admin adds, archives and restores a machine', async ({ openPhone }) => {
     const page = await openPhone((await createTeam()).anna);
     const archivedHeading = page.getByRole('heading', { name: 'Archived' });
-    await openTab(page, 'More');
-    await getButton(page, /^Machines/).click();
+    await openMoreItem(page, 'Machines');
 
     await getButton(page, 'Add machine').click();
     await page.getByRole('textbox', { name: 'Name' }).fill('Big Blue');

@@ -1,22 +1,18 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { createFarmWithMembers } from '@dev/apiUser';
 import { requestFriendship } from '@dev/friendships';
 import { createTeam, createUser } from '@test/support/accounts';
 
+import { openMoreItem } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
-import { createDemoFarm, getButton, getText, openTab, setDeviceState, test } from '../support/fixtures';
-
-async function openFriends(page: Page) {
-    await openTab(page, 'More');
-    await getButton(page, /^Friends/).click();
-}
+import { createDemoFarm, getButton, getText, setDeviceState, test } from '../support/fixtures';
 
 test('as an admin', async ({ openPhone }) => {
     const { anna, farm } = await createDemoFarm();
     await requestFriendship(anna, farm.id, await createUser('Bartholomew Featherstonehaugh Agricultural Services'));
     const page = await openPhone(anna);
-    await openFriends(page);
+    await openMoreItem(page, 'Friends');
     await captureScreen(page, 'friends-admin');
 
     await getButton(page, 'Remove Rob Fischer').click();
@@ -25,7 +21,7 @@ test('as an admin', async ({ openPhone }) => {
 
 test('adding the first friend', async ({ openPhone }) => {
     const page = await openPhone((await createTeam()).anna);
-    await openFriends(page);
+    await openMoreItem(page, 'Friends');
     await captureScreen(page, 'friends-empty');
 
     await getButton(page, 'Add a friend').click();
@@ -37,7 +33,7 @@ test('adding the first friend', async ({ openPhone }) => {
 
 test('as a member, offline', async ({ openPhone }) => {
     const page = await openPhone((await createDemoFarm()).paul);
-    await openFriends(page);
+    await openMoreItem(page, 'Friends');
     await expect(getText(page, 'Rob Fischer')).toBeVisible();
     await setDeviceState(page, { isAirplaneMode: true });
     await captureScreen(page, 'friends-member');
@@ -48,6 +44,6 @@ test('as a provider', async ({ openPhone }) => {
     const { id } = await createFarmWithMembers('Willow Fen Farm', neighbour, []);
     await requestFriendship(neighbour, id, rob);
     const page = await openPhone(rob, { device: { areNotificationsAllowed: false } });
-    await openFriends(page);
+    await openMoreItem(page, 'Friends');
     await captureScreen(page, 'friends-provider');
 });

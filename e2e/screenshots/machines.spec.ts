@@ -1,20 +1,16 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { createTeam } from '@test/support/accounts';
 
+import { openMoreItem } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
-import { createDemoFarm, getButton, getText, openTab, setDeviceState, test } from '../support/fixtures';
+import { createDemoFarm, getButton, getText, setDeviceState, test } from '../support/fixtures';
 
 const MACHINES_URL = '**/farms/*/machines';
 
-async function openMachines(page: Page) {
-    await openTab(page, 'More');
-    await getButton(page, /^Machines/).click();
-}
-
 test('machines', async ({ openPhone }) => {
     const page = await openPhone((await createDemoFarm()).anna);
-    await openMachines(page);
+    await openMoreItem(page, 'Machines');
     await expect(getText(page, 'In use by Tom')).toBeVisible();
     await captureScreen(page, 'machines');
 
@@ -38,7 +34,7 @@ test('machines', async ({ openPhone }) => {
 
 test('no machines', async ({ openPhone }) => {
     const page = await openPhone((await createTeam()).tom);
-    await openMachines(page);
+    await openMoreItem(page, 'Machines');
     await expect(getText(page, 'Ask an admin')).toBeVisible();
     await captureScreen(page, 'machines-empty');
 });
@@ -47,12 +43,12 @@ test('machines while loading and after a failure', async ({ openPhone }) => {
     const page = await openPhone((await createTeam()).anna, {
         preparePage: (newPage) => newPage.route(MACHINES_URL, () => {}),
     });
-    await openMachines(page);
+    await openMoreItem(page, 'Machines');
     await captureScreen(page, 'machines-loading');
 
     await setDeviceState(page, { isAirplaneMode: true });
     await page.reload();
-    await openMachines(page);
+    await openMoreItem(page, 'Machines');
     await expect(getText(page, 'Machines could not be loaded')).toBeVisible();
     await captureScreen(page, 'machines-error');
 });

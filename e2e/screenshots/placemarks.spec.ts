@@ -5,6 +5,7 @@ import { uploadDemoPhoto } from '@dev/demo/uploadDemoPhoto';
 import { createPlacemark } from '@dev/placemarks';
 import { createTeam } from '@test/support/accounts';
 
+import { openMoreItem } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { createDemoFarm, getButton, getText, openTab, setDeviceState, test } from '../support/fixtures';
 import { chooseDemoPhotos } from '../support/photos';
@@ -156,8 +157,7 @@ test('as a provider', async ({ openPhone }) => {
 
 test('choosing a placemark for a friend', async ({ openPhone }) => {
     const page = await openPhone((await createDemoFarm()).anna);
-    await openTab(page, 'More');
-    await getButton(page, /^Friends/).click();
+    await openMoreItem(page, 'Friends');
     await getButton(page, 'Chat with Dana Cole').click();
     await getButton(page, 'Send a placemark').click();
     await captureScreen(page, 'placemark-picker');

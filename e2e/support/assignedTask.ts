@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
-import { readResponse } from '@api/httpClient';
+import { createTask, editTask } from '@dev/tasks';
 import { createTeam } from '@test/support/accounts';
 
 import { getButton, openTab } from './fixtures';
@@ -14,17 +12,10 @@ export const TASK_TITLE = 'Change tractor oil';
 export async function createTeamWithTask() {
     const team = await createTeam();
     const { anna, tom, farm } = team;
-    const taskId = randomUUID();
-    await readResponse(
-        anna.api.POST('/farms/{farmId}/tasks', {
-            params: { path: { farmId: farm.id } },
-            body: { id: taskId, title: TASK_TITLE, assigneeId: tom.user.id },
-        }),
-    );
+    const { id: taskId } = await createTask(anna, farm.id, tom, { title: TASK_TITLE });
 
     async function reassignTask(assigneeId: string) {
-        const body = { assigneeId, updatedAt: new Date().toISOString() };
-        await readResponse(anna.api.PATCH('/tasks/{id}', { params: { path: { id: taskId } }, body }));
+        await editTask(anna, taskId, { assigneeId });
     }
 
     return { ...team, taskId, reassignTask };
