@@ -66,10 +66,13 @@ func (s *Service) GetDistanceAt(ctx context.Context, caller feature.Caller, id u
 		return 0, err
 	}
 	points, err := listChunkPointsUntil(ctx, s.Pool, id, index, cutoff)
+	if err != nil {
+		return 0, err
+	}
 	for _, next := range points {
 		state.addPoint(&next)
 	}
-	return state.getTotalDistanceM(), err
+	return state.getTotalDistanceM(), nil
 }
 
 // ListSessions returns one page of the farm's sessions that overlap the interval, earliest first.
