@@ -5,7 +5,7 @@ import (
 	"time"
 )
 
-// While connections are waiting, one more worker starts after each workerStartDelay. So a blocked write delays the
+// While connections are waiting, one more worker starts after each workerStartDelay. So each blocked write delays the
 // others by at most this long, and a large backlog spreads over all cores.
 const workerStartDelay = 4 * time.Millisecond
 

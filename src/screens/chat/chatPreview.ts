@@ -29,12 +29,13 @@ export function getChatPreview(
     { ownUserId, draft, placemarkName }: PreviewContext,
 ): ChatPreview {
     const draftText = draft?.text.trim() || (draft?.photos.length ? MESSAGE_KIND_LABELS.photo : '');
-    if (draftText && unreadCount === 0) return { prefix: 'Draft: ', text: joinLines(draftText), isDraft: true };
+    if (draftText && unreadCount === 0)
+        return { prefix: 'Draft: ', text: collapseWhitespace(draftText), isDraft: true };
     if (!lastMessage) return { prefix: '', text: 'No messages yet' };
     const { kind, text, senderId } = lastMessage.content;
     return {
         prefix: senderId === ownUserId ? 'You: ' : formatSenderPrefix(chat, senderId),
-        text: joinLines(text) || placemarkName || MESSAGE_KIND_LABELS[kind],
+        text: collapseWhitespace(text) || placemarkName || MESSAGE_KIND_LABELS[kind],
         icon: chat.conversation?.isClosed ? 'lock-closed' : KIND_ICONS[kind],
     };
 }
@@ -45,6 +46,6 @@ function formatSenderPrefix(chat: Chat, senderId: string): string {
     return `${sender ? getFirstName(sender.displayName) : FORMER_MEMBER_NAME}: `;
 }
 
-function joinLines(text: string): string {
+function collapseWhitespace(text: string): string {
     return text.replace(/\s+/g, ' ');
 }
